@@ -1,0 +1,4 @@
+module.exports = {
+    presets: ['module:@react-native/babel-preset'],
+    plugins: [['module-resolver', {alias: {core: './src/core', infra: './src/infra', app: './src/app', dev: './dev'}}]],
+};

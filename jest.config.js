@@ -1,0 +1,31 @@
+const UNCOMPILED_PACKAGES = [
+    '(jest-)?react-native',
+    '@react-native',
+    '@react-navigation',
+    '@sayem314',
+    '@shopify',
+    'lucide-react-native',
+    'uuid',
+];
+
+const sharedOptions = {
+    transform: {'\\.(js|jsx|mjs|ts|tsx)$': 'babel-jest'},
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
+    roots: ['<rootDir>/src', '<rootDir>/dev'],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpPropertyTests.js'],
+};
+
+export default {
+    testTimeout: 120000,
+    projects: [
+        {...sharedOptions, displayName: 'core', testMatch: ['<rootDir>/src/core/**/*.test.js']},
+        {...sharedOptions, displayName: 'infra', testMatch: ['<rootDir>/{src/infra,dev}/**/*.test.js']},
+        {
+            ...sharedOptions,
+            displayName: 'app',
+            preset: '@react-native/jest-preset',
+            setupFiles: ['@shopify/react-native-skia/jestSetup.js'],
+            testMatch: ['<rootDir>/src/app/**/*.test.{js,jsx}'],
+        },
+    ],
+};
