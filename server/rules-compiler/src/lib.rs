@@ -1,0 +1,4 @@
+//! Compiles community BattleScribe files into the rules snapshot that the app reads.
+
+pub mod snapshot;
+pub mod supplement;

@@ -1,0 +1,3 @@
+//! Warhost's HTTP API.
+
+pub mod sync;
