@@ -1,5 +1,17 @@
 //! Compiles community BattleScribe files into the rules snapshot that the app reads.
 
+mod check;
+mod compile;
+mod error;
+mod source;
+
 pub mod sample;
 pub mod snapshot;
 pub mod supplement;
+
+pub use check::{MAX_PART_BYTES, MAX_SNAPSHOT_BYTES, check_snapshot};
+pub use compile::{Compilation, compile_snapshot};
+pub use error::CompileError;
+pub use source::{
+    MAX_SOURCE_BYTES, MAX_SOURCE_FILE_COUNT, SourceFile, SourceFiles, read_archive, read_source,
+};

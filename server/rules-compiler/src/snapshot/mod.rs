@@ -45,6 +45,15 @@ pub struct RulesSnapshot {
     pub aliases: Vec<NameAlias>,
 }
 
+impl RulesSnapshot {
+    /// Counts the units of the main armies. Armies of Renown repeat them.
+    pub fn count_units(&self) -> usize {
+        let armies = self.factions.iter().flat_map(|faction| &faction.armies);
+        let main_armies = armies.filter(|army| !army.is_army_of_renown);
+        main_armies.map(|army| army.units.len()).sum()
+    }
+}
+
 /// A faction with its main army and its Armies of Renown.
 #[derive(Debug, Clone, PartialEq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
