@@ -1,5 +1,8 @@
 //! The invented rules that the app bundles, so that it works before any snapshot is published.
 
+#[cfg(test)]
+mod tests;
+
 use crate::snapshot::RulesSnapshot;
 use crate::supplement::{SourceContent, finish_snapshot, parse_data_file};
 

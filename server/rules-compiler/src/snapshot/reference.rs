@@ -7,6 +7,7 @@ use utoipa::ToSchema;
 pub struct GlossaryEntry {
     /// Without a parameter that varies: `Ward` explains `WARD (5+)`, `Anti-X` every `Anti-` ability.
     pub term: String,
+    /// Uses the same markup as `RuleText.body`.
     pub body: String,
 }
 

@@ -49,6 +49,7 @@ pub struct BattleTactic {
     /// `Affray`, `Strike` or `Domination`.
     pub stage: String,
     pub name: String,
+    /// Uses the same markup as `RuleText.body`.
     pub body: String,
 }
 

@@ -2,6 +2,8 @@
 
 mod glossary;
 mod seasons;
+#[cfg(test)]
+mod tests;
 
 use std::collections::BTreeMap;
 
