@@ -1,5 +1,6 @@
 //! Compiles community BattleScribe files into the rules snapshot that the app reads.
 
+mod battlescribe;
 mod check;
 mod compile;
 mod error;

@@ -1,8 +1,35 @@
 //! Turns the BattleScribe files into the plain tables of a snapshot.
 
-use crate::error::{CompileError, Result};
+mod army;
+mod core_rules;
+mod factions;
+mod force;
+mod game;
+mod list_rules;
+mod loadout;
+mod options;
+mod regiment_options;
+mod regiments_of_renown;
+mod rule_text;
+mod text;
+mod unit;
+mod warscroll;
+mod weapon;
+
+use itertools::Itertools;
+
+use self::army::compile_army;
+use self::game::Game;
+use self::regiments_of_renown::compile_regiments_of_renown;
+use self::text::clean_name;
+use crate::battlescribe::{Database, ElementKind, parse_source};
+use crate::check::check_snapshot;
+use crate::error::Result;
 use crate::snapshot::RulesSnapshot;
 use crate::source::SourceFiles;
+use crate::supplement::{SourceContent, finish_snapshot};
+
+const SOURCE_CREDIT: &str = "the community files of the BSData contributors";
 
 /// A checked snapshot, with the source defects that did not prevent it.
 #[derive(Debug, Clone)]
@@ -11,10 +38,65 @@ pub struct Compilation {
     pub warnings: Vec<String>,
 }
 
-/// Compiles and checks a snapshot. This is CPU-bound work of several seconds.
+/// Compiles, corrects and checks a snapshot. This is CPU-bound work that can take seconds.
 pub fn compile_snapshot(source: &SourceFiles) -> Result<Compilation> {
-    let problem = format!("compiling {} files is not implemented", source.files.len());
-    Err(CompileError::InvalidSnapshot {
-        problems: vec![problem],
+    let parsed_source = parse_source(source, |name| name.contains("Path to Glory"))?;
+    let mut warnings = parsed_source.warnings.clone();
+    let database = Database::new(&parsed_source)?;
+    let game = Game::new(&database, &list_season_ids(), &mut warnings)?;
+
+    let content = compile_content(&game, source)?;
+    let snapshot = finish_snapshot(content);
+    check_snapshot(&snapshot)?;
+    Ok(Compilation { snapshot, warnings })
+}
+
+fn compile_content(game: &Game, source: &SourceFiles) -> Result<SourceContent> {
+    let catalogues = game
+        .system
+        .database
+        .roots()
+        .filter(|root| root.kind() == ElementKind::Catalogue);
+    let (renown_catalogues, army_catalogues): (Vec<_>, Vec<_>) = catalogues
+        .sorted_by_key(|catalogue| catalogue.name())
+        .partition(|catalogue| clean_name(catalogue.name()) == "Regiments of Renown");
+
+    let armies: Vec<_> = army_catalogues
+        .iter()
+        .map(|&catalogue| compile_army(game, catalogue))
+        .try_collect()?;
+    let mut regiments = Vec::new();
+    for catalogue in renown_catalogues {
+        regiments.extend(compile_regiments_of_renown(
+            game,
+            catalogue,
+            &army_catalogues,
+        )?);
+    }
+    let renown_members: Vec<_> = regiments
+        .iter()
+        .flat_map(|compiled| &compiled.member_entries)
+        .copied()
+        .collect();
+    let partition = factions::partition_content(game, &armies, &renown_members)?;
+
+    Ok(SourceContent {
+        published_at: source.modified_at,
+        is_sample: false,
+        source_credit: SOURCE_CREDIT.to_owned(),
+        cards_by_season_id: core_rules::read_cards_by_season_id(game)?,
+        factions: partition.factions,
+        regiments_of_renown: regiments
+            .into_iter()
+            .map(|compiled| compiled.regiment)
+            .collect(),
+        shared_warscrolls: partition.shared_warscrolls,
+        shared_options: partition.shared_options,
+        glossary: core_rules::read_glossary(game),
     })
+}
+
+fn list_season_ids() -> Vec<String> {
+    let seasons = crate::sample::build_sample_snapshot().seasons;
+    seasons.into_iter().map(|season| season.id).collect()
 }

@@ -51,6 +51,9 @@ pub struct ArmyUnit {
     pub enhancement_ids: Vec<String>,
     #[serde(default, skip_serializing_if = "std::ops::Not::not")]
     pub cannot_be_general: bool,
+    /// True when the unit ranks as a `WARMASTER` in the choice of the general, without the keyword.
+    #[serde(default, skip_serializing_if = "std::ops::Not::not")]
+    pub has_general_priority: bool,
     #[serde(default, skip_serializing_if = "std::ops::Not::not")]
     pub cannot_be_auxiliary: bool,
     /// True when the unit does not count towards a regiment's size.
@@ -84,7 +87,7 @@ pub struct RegimentLimit {
 }
 
 /// Bounds on how many of a list's units are among `unitIds`.
-#[derive(Debug, Clone, PartialEq, Serialize, Deserialize, ToSchema)]
+#[derive(Debug, Clone, Default, PartialEq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct CountLimit {
     pub unit_ids: Vec<String>,

@@ -1,0 +1,274 @@
+//! Parses XML into [`Element`] trees. A construct that the compiler does not know is an error.
+
+use std::collections::{HashMap, HashSet};
+use std::rc::Rc;
+
+use roxmltree::{Document, Node};
+
+use super::element::{Element, ElementKind, Id, Location};
+use crate::error::{CompileError, Result};
+use crate::source::{SourceFile, SourceFiles};
+
+/// The root element of every included file.
+pub struct ParsedSource {
+    pub(super) roots: Vec<Element>,
+    /// Every id in the source, excluded files included.
+    pub(super) defined_ids: HashSet<Id>,
+    pub(super) points_id: Id,
+    pub warnings: Vec<String>,
+}
+
+/// Parses the files, leaving out each catalogue whose name satisfies `is_excluded`.
+pub fn parse_source(source: &SourceFiles, is_excluded: fn(&str) -> bool) -> Result<ParsedSource> {
+    let mut files: Vec<_> = source.files.iter().collect();
+    // The game system comes first because it declares the characteristic types.
+    files.sort_by_key(|file| (!file.name.ends_with(".gst"), &file.name));
+
+    let mut parser = Parser::default();
+    let mut roots = Vec::new();
+    for file in files {
+        roots.extend(parser.parse_file(file, is_excluded)?);
+    }
+    for (id, location) in &parser.references {
+        if !parser.defined_ids.contains(id) {
+            parser
+                .warnings
+                .push(format!("{location}: refers to an undefined id"));
+        }
+    }
+    Ok(ParsedSource {
+        roots,
+        points_id: parser.intern("points"),
+        defined_ids: parser.defined_ids,
+        warnings: parser.warnings,
+    })
+}
+
+#[derive(Default)]
+pub(super) struct Parser {
+    ids: HashMap<String, Id>,
+    defined_ids: HashSet<Id>,
+    pub(super) characteristic_type_ids: HashSet<String>,
+    references: Vec<(Id, Location)>,
+    warnings: Vec<String>,
+    file_name: Rc<str>,
+    newline_offsets: Vec<usize>,
+}
+
+impl Parser {
+    fn parse_file(
+        &mut self,
+        file: &SourceFile,
+        is_excluded: fn(&str) -> bool,
+    ) -> Result<Option<Element>> {
+        // Some revisions contain control characters that XML forbids.
+        let text = file.text.replace(
+            |character| character < ' ' && !matches!(character, '\t' | '\n' | '\r'),
+            "",
+        );
+        let document = Document::parse(&text).map_err(|cause| CompileError::MalformedXml {
+            file_name: file.name.clone(),
+            cause,
+        })?;
+        self.file_name = file.name.as_str().into();
+        self.newline_offsets = text.match_indices('\n').map(|(offset, _)| offset).collect();
+        self.define_ids(&document);
+
+        let root = document.root_element();
+        if is_excluded(self.require_attribute(root, "name")?) {
+            return Ok(None);
+        }
+        self.parse_element(root).map(Some)
+    }
+
+    fn define_ids(&mut self, document: &Document) {
+        let mut duplicates = Vec::new();
+        for node in document.descendants() {
+            let Some(source_id) = node.attribute("id") else {
+                continue;
+            };
+            if node.tag_name().name() == "characteristicType" {
+                self.characteristic_type_ids.insert(source_id.to_owned());
+            }
+            let id = self.intern(source_id);
+            if !self.defined_ids.insert(id) {
+                duplicates.push(source_id);
+            }
+        }
+        if !duplicates.is_empty() {
+            duplicates.sort_unstable();
+            duplicates.dedup();
+            self.warnings.push(format!(
+                "{}: duplicate ids: {}",
+                self.file_name,
+                duplicates.join(", ")
+            ));
+        }
+    }
+
+    fn parse_element(&mut self, node: Node) -> Result<Element> {
+        let kind = self.parse_kind(node)?;
+        let source_id = self.require_attribute(node, "id")?;
+        let mut element = Element {
+            kind,
+            id: self.intern(source_id),
+            source_id: source_id.to_owned(),
+            name: node.attribute("name").unwrap_or_default().to_owned(),
+            type_name: node.attribute("typeName").unwrap_or_default().to_owned(),
+            is_hidden: has_flag(node, "hidden"),
+            target_id: (kind == ElementKind::Link)
+                .then(|| self.parse_id(node, "targetId"))
+                .transpose()?,
+            default_child_id: node
+                .attribute("defaultSelectionEntryId")
+                .map(|id| self.intern(id)),
+            category_ids: Vec::new(),
+            imported_ids: Vec::new(),
+            costs: Vec::new(),
+            constraints: Vec::new(),
+            modifiers: self.parse_modifiers(node, &[])?,
+            fields: Vec::new(),
+            children: Vec::new(),
+            shared_children: Vec::new(),
+            location: self.locate(node),
+        };
+        for container in node.children().filter(Node::is_element) {
+            if container.tag_name().name() == "description" {
+                element
+                    .fields
+                    .push(("description".to_owned(), get_text(container)));
+            }
+            for item in container.children().filter(Node::is_element) {
+                self.parse_item(container.tag_name().name(), item, &mut element)?;
+            }
+        }
+        Ok(element)
+    }
+
+    fn parse_item(&mut self, container_tag: &str, item: Node, owner: &mut Element) -> Result<()> {
+        match container_tag {
+            "selectionEntries"
+            | "selectionEntryGroups"
+            | "entryLinks"
+            | "forceEntries"
+            | "forceEntryLinks"
+            | "profiles"
+            | "rules"
+            | "infoLinks" => {
+                owner.children.push(self.parse_element(item)?);
+            }
+            "sharedSelectionEntries"
+            | "sharedSelectionEntryGroups"
+            | "sharedProfiles"
+            | "sharedRules"
+            | "categoryEntries" => {
+                owner.shared_children.push(self.parse_element(item)?);
+            }
+            "characteristics" | "attributes" => {
+                let name = self.require_attribute(item, "name")?;
+                owner.fields.push((name.to_owned(), get_text(item)));
+            }
+            "catalogueLinks" if has_flag(item, "importRootEntries") => {
+                owner.imported_ids.push(self.parse_id(item, "targetId")?);
+            }
+            "categoryLinks" => owner
+                .category_ids
+                .push(self.parse_reference(item, "targetId")?),
+            "constraints" => owner.constraints.push(self.parse_constraint(item)?),
+            "costs" => owner.costs.push((
+                self.parse_id(item, "typeId")?,
+                self.parse_integer(item, "value")?,
+            )),
+            "catalogueLinks" | "costTypes" | "modifierGroups" | "modifiers" | "profileTypes"
+            | "publications" => {}
+            _ => return Err(self.locate(item).build_error("unsupported element")),
+        }
+        Ok(())
+    }
+
+    fn parse_kind(&self, node: Node) -> Result<ElementKind> {
+        Ok(match (node.tag_name().name(), node.attribute("type")) {
+            ("gameSystem", _) => ElementKind::GameSystem,
+            ("catalogue", _) if has_flag(node, "library") => ElementKind::Library,
+            ("catalogue", _) => ElementKind::Catalogue,
+            ("categoryEntry", _) => ElementKind::Category,
+            ("forceEntry", _) => ElementKind::Force,
+            ("selectionEntry", Some("unit")) => ElementKind::Unit,
+            ("selectionEntry", Some("model")) => ElementKind::Model,
+            ("selectionEntry", Some("upgrade")) => ElementKind::Upgrade,
+            ("selectionEntry", _) => return Err(self.reject_attribute(node, "type")),
+            ("selectionEntryGroup", _) => ElementKind::Group,
+            ("profile", _) => ElementKind::Profile,
+            ("rule", _) => ElementKind::Rule,
+            ("entryLink" | "forceEntryLink" | "infoLink", _) => ElementKind::Link,
+            _ => return Err(self.locate(node).build_error("unsupported element")),
+        })
+    }
+
+    pub(super) fn intern(&mut self, source_id: &str) -> Id {
+        let next_id = Id(self.ids.len());
+        *self.ids.entry(source_id.to_owned()).or_insert(next_id)
+    }
+
+    pub(super) fn parse_id(&mut self, node: Node, attribute: &str) -> Result<Id> {
+        Ok(self.intern(self.require_attribute(node, attribute)?))
+    }
+
+    /// Parses an id that causes a warning, not an error, when no file defines it.
+    pub(super) fn parse_reference(&mut self, node: Node, attribute: &str) -> Result<Id> {
+        let id = self.parse_id(node, attribute)?;
+        self.references.push((id, self.locate(node)));
+        Ok(id)
+    }
+
+    /// Accepts `3` and, as BattleScribe writes it, `3.0`.
+    pub(super) fn parse_integer(&self, node: Node, attribute: &str) -> Result<i32> {
+        let text = self.require_attribute(node, attribute)?;
+        let digits = text.strip_suffix(".0").unwrap_or(text);
+        digits.parse().map_err(|_| {
+            self.locate(node)
+                .build_error(format!("{attribute} must be an integer, found {text:?}"))
+        })
+    }
+
+    pub(super) fn require_attribute<'a>(
+        &self,
+        node: Node<'a, '_>,
+        attribute: &str,
+    ) -> Result<&'a str> {
+        node.attribute(attribute).ok_or_else(|| {
+            self.locate(node)
+                .build_error(format!("missing attribute {attribute}"))
+        })
+    }
+
+    pub(super) fn reject_attribute(&self, node: Node, attribute: &str) -> CompileError {
+        let value = node.attribute(attribute).unwrap_or_default();
+        self.locate(node)
+            .build_error(format!("unsupported {attribute} {value:?}"))
+    }
+
+    pub(super) fn locate(&self, node: Node) -> Location {
+        let tag = node.tag_name().name();
+        let start = node.range().start;
+        Location {
+            file_name: self.file_name.clone(),
+            line: self
+                .newline_offsets
+                .partition_point(|&offset| offset < start)
+                + 1,
+            label: match node.attribute("name") {
+                Some(name) => format!("<{tag} name=\"{name}\">"),
+                None => format!("<{tag}>"),
+            },
+        }
+    }
+}
+
+pub(super) fn has_flag(node: Node, attribute: &str) -> bool {
+    node.attribute(attribute) == Some("true")
+}
+
+fn get_text(node: Node) -> String {
+    node.text().unwrap_or_default().to_owned()
+}
