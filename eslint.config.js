@@ -27,7 +27,12 @@ export default [
     ...reactNativeConfig,
     {
         files: ['**/*.{js,jsx}'],
-        languageOptions: {ecmaVersion: 'latest', sourceType: 'module', parserOptions: {ecmaFeatures: {jsx: true}}},
+        languageOptions: {
+            globals: {TextEncoder: 'readonly'},
+            ecmaVersion: 'latest',
+            sourceType: 'module',
+            parserOptions: {ecmaFeatures: {jsx: true}},
+        },
         plugins: {import: importPlugin, jsdoc: jsdocPlugin},
         settings: {
             'import/extensions': ['.js', '.jsx'],

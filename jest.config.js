@@ -25,6 +25,7 @@ export default {
             displayName: 'app',
             preset: '@react-native/jest-preset',
             setupFiles: ['@shopify/react-native-skia/jestSetup.js'],
+            setupFilesAfterEnv: [...sharedOptions.setupFilesAfterEnv, '<rootDir>/dev/testing/setUpAppTests.js'],
             testMatch: ['<rootDir>/src/app/**/*.test.{js,jsx}'],
         },
     ],

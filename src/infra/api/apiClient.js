@@ -1,0 +1,13 @@
+import axios from 'axios';
+
+export const REQUEST_TIMEOUT_MS = 15000;
+
+/**
+ * Creates the HTTP client for the Warhost API.
+ *
+ * @param {string} apiUrl
+ * @returns {import('axios').AxiosInstance}
+ */
+export function createApiClient(apiUrl) {
+    return axios.create({baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS});
+}

@@ -1,0 +1,171 @@
+import chunk from 'lodash/chunk.js';
+import difference from 'lodash/difference.js';
+import union from 'lodash/union.js';
+import zip from 'lodash/zip.js';
+import {createRecord, editRecord} from 'core/sync';
+import {createObservable} from 'infra/support/observable';
+import {createTaskQueue} from 'infra/support/taskQueue';
+import {createRecordStorage} from './recordStorage';
+
+/** @typedef {import('core/sync/records').LocalRecord} LocalRecord */
+
+const REBUILD_BATCH_SIZE = 50;
+
+/**
+ * Creates the store of one namespace's lists, games and collection items. Operations run one at a time, in call order.
+ * Subscribers see an edit before it is written. When the write fails, the edit stays in memory and in `unsavedIds`.
+ *
+ * @param {object} dependencies
+ * @param {import('core/ports/storage').KeyValueStorage} dependencies.storage
+ * @param {string} dependencies.namespace
+ * @param {ReturnType<typeof import('./recordSummarizer').createRecordSummarizer>} dependencies.summarizer
+ * @param {import('core/sync/records').Environment} dependencies.environment
+ */
+export function createRecordStore({storage, namespace, summarizer, environment}) {
+    const recordStorage = createRecordStorage(storage, namespace);
+    const enqueueTask = createTaskQueue();
+    const summariesById = createObservable(new Map());
+    const changedRecords = createObservable([]);
+    const unsavedIds = createObservable([]);
+
+    /** Holds the records that a screen has opened and the unsaved ones, but not those that only pass through sync. */
+    const cachedRecordsById = new Map();
+
+    async function readRecords(ids) {
+        const uncachedIds = ids.filter((id) => !cachedRecordsById.has(id));
+        const storedRecordsById = new Map(zip(uncachedIds, await recordStorage.readRecords(uncachedIds)));
+        return ids.map((id) => cachedRecordsById.get(id) ?? storedRecordsById.get(id));
+    }
+
+    function publishSummaries(summaries) {
+        const nextSummariesById = new Map(summariesById.getValue());
+        summaries.forEach((summary) => nextSummariesById.set(summary.id, summary));
+        summariesById.setValue(nextSummariesById);
+    }
+
+    function clearUnsavedIds(ids) {
+        if (unsavedIds.getValue().length > 0) {
+            unsavedIds.setValue(difference(unsavedIds.getValue(), ids));
+        }
+    }
+
+    async function writeRecords(records) {
+        const ids = records.map((record) => record.id);
+        const summaries = await Promise.all(records.map(summarizer.summarizeRecord));
+        publishSummaries(summaries);
+        try {
+            await recordStorage.writeEntries({records, summaries});
+            clearUnsavedIds(ids);
+        } catch (error) {
+            records.forEach((record) => cachedRecordsById.set(record.id, record));
+            unsavedIds.setValue(union(unsavedIds.getValue(), ids));
+            throw error;
+        }
+    }
+
+    function updateRecords(ids, transformRecord) {
+        return enqueueTask(async () => {
+            const records = (await readRecords(ids)).flatMap((record, index) => {
+                const nextRecord = transformRecord(record, index);
+                return nextRecord === record ? [] : [nextRecord];
+            });
+            if (records.length > 0) {
+                records
+                    .filter(({id}) => cachedRecordsById.has(id))
+                    .forEach((record) => cachedRecordsById.set(record.id, record));
+                changedRecords.setValue(records);
+                await writeRecords(records);
+            }
+        });
+    }
+
+    async function rebuildSummaries(ids) {
+        for (const batchIds of chunk(ids, REBUILD_BATCH_SIZE)) {
+            const summaries = await Promise.all(
+                zip(batchIds, await readRecords(batchIds)).map(([id, record]) =>
+                    record ? summarizer.summarizeRecord(record) : {id, isUnreadable: true},
+                ),
+            );
+            publishSummaries(summaries);
+            const savedSummaries = summaries.filter(({id}) => !unsavedIds.getValue().includes(id));
+            // A summary that cannot be written is rebuilt at the next launch.
+            await Promise.allSettled([recordStorage.writeEntries({summaries: savedSummaries})]);
+        }
+    }
+
+    async function loadSummaries() {
+        const savedIds = difference(await recordStorage.listIds(), unsavedIds.getValue());
+        const currentSummaries = (await recordStorage.readSummaries(savedIds)).filter(
+            (summary) => summary && summarizer.isCurrent(summary),
+        );
+        publishSummaries(currentSummaries);
+        const currentIds = currentSummaries.map((summary) => summary.id);
+        await rebuildSummaries([...difference(savedIds, currentIds), ...unsavedIds.getValue()]);
+    }
+
+    async function openRecord(id) {
+        const [record] = await readRecords([id]);
+        if (record) {
+            cachedRecordsById.set(id, record);
+        } else if (summariesById.getValue().has(id)) {
+            await rebuildSummaries([id]);
+            throw new Error(`record ${id} in namespace ${namespace} is unreadable`);
+        }
+        return record;
+    }
+
+    async function removeRecords(ids) {
+        await recordStorage.removeEntries(ids);
+        const nextSummariesById = new Map(summariesById.getValue());
+        for (const id of ids) {
+            nextSummariesById.delete(id);
+            cachedRecordsById.delete(id);
+        }
+        summariesById.setValue(nextSummariesById);
+        clearUnsavedIds(ids);
+    }
+
+    function editBody(record, updateBody) {
+        const body = record?.body && updateBody(record.body);
+        return body === record?.body ? record : editRecord(record, body, environment);
+    }
+
+    return {
+        namespace,
+        /** A Map of every record's `RecordSummary`, including tombstones and unreadable records. */
+        summariesById,
+        /** The records of the latest change, from an edit or from sync. */
+        changedRecords,
+        /** The ids of records whose latest write failed. */
+        unsavedIds,
+
+        /** Reads the summaries, and rebuilds those that are missing or outdated. */
+        loadSummaries: () => enqueueTask(loadSummaries),
+        /** Resolves with the record or null, and keeps it in memory for fast edits. Rejects when it is unreadable. */
+        openRecord: (id) => enqueueTask(() => openRecord(id)),
+        /** Resolves with a record or null for each id. */
+        readRecords: (ids) => enqueueTask(() => readRecords(ids)),
+        /**
+         * Replaces records in one transaction. `transformRecord` returns its argument to leave a record unchanged.
+         *
+         * @type {(ids: string[], transformRecord: (record: LocalRecord | null, index: number) => LocalRecord | null) => Promise<void>}
+         */
+        updateRecords,
+        /** Creates the record, or restores it when it was deleted. */
+        saveRecord: ({id, kind, body}) =>
+            updateRecords([id], (record) =>
+                record ? editRecord(record, body, environment) : createRecord({id, kind, body}, environment),
+            ),
+        /** Does nothing when the record is deleted, or when `updateBody` returns its argument. */
+        editRecord: (id, updateBody) => updateRecords([id], (record) => editBody(record, updateBody)),
+        /** Replaces the record with a tombstone. */
+        deleteRecord: (id) => updateRecords([id], (record) => editBody(record, () => null)),
+        /** Erases records from the device, leaving no tombstone. */
+        removeRecords: (ids) => enqueueTask(() => removeRecords(ids)),
+        /** Writes each unsaved record separately, so that one failure does not block the others. */
+        retryUnsavedRecords: () =>
+            enqueueTask(() =>
+                Promise.allSettled(unsavedIds.getValue().map((id) => writeRecords([cachedRecordsById.get(id)]))),
+            ),
+    };
+}
