@@ -1,0 +1,122 @@
+import {test as baseTest, expect} from '@playwright/test';
+import path from 'node:path';
+import {PROJECT_DIRECTORY} from '../../scripts/support/cargo.js';
+import {findLayoutFaults} from './layoutAudit.js';
+
+const MONTH_MS = 30 * 24 * 60 * 60 * 1000;
+const ANIMATION_SETTLE_MS = 400;
+
+/** Chromium logs these for a request that fails or is refused, which flows provoke on purpose. */
+const NETWORK_MESSAGE_PATTERN = /^(Failed to load resource|WebSocket connection)/;
+
+/**
+ * @typedef {object} LaunchOptions
+ * @property {{id?: string, kind: string, body: object}[]} [records] Saved on the device before the launch.
+ * @property {Record<string, unknown>} [preferences] Welcome is skipped unless `hasSeenWelcome` is false here.
+ * @property {boolean} [isPremium]
+ * @property {import('@playwright/test').Page} [page] Another device. The default is the test's own page.
+ */
+
+async function prepareDevice({records, preferences, premiumUntil}) {
+    const {services} = window;
+    for (const [name, value] of Object.entries(preferences)) {
+        await services.preferences.setPreference(name, value);
+    }
+    for (const record of records) {
+        await services.records.activeStore.getValue().saveRecord({id: crypto.randomUUID(), ...record});
+    }
+    if (premiumUntil) {
+        await services.billing.setExpiry(premiumUntil);
+    }
+}
+
+async function waitForLaunch(page) {
+    await page.waitForFunction(() => window.services?.records.activeStore.getValue());
+}
+
+function collectErrors(page, errors) {
+    page.on('pageerror', (error) => errors.push(error.stack));
+    page.on('console', (message) => {
+        if (message.type() === 'error' && !NETWORK_MESSAGE_PATTERN.test(message.text())) {
+            errors.push(message.text());
+        }
+    });
+}
+
+export const test = baseTest.extend({
+    textScale: [1, {option: true}],
+    safeAreaInsets: [{top: 47, bottom: 34}, {option: true}],
+
+    /** Gives a function that takes `LaunchOptions` and opens the app. The test fails if the app logs an error. */
+    async launchApp({page: defaultPage, textScale, safeAreaInsets}, provideFixture) {
+        const errors = [];
+
+        await provideFixture(async ({page = defaultPage, records = [], preferences = {}, isPremium = false} = {}) => {
+            collectErrors(page, errors);
+            const session = await page.context().newCDPSession(page);
+            await session.send('Emulation.setSafeAreaInsetsOverride', {insets: safeAreaInsets});
+            await page.goto('/');
+            await waitForLaunch(page);
+            await page.evaluate(prepareDevice, {
+                records,
+                preferences: {hasSeenWelcome: true, textScale, ...preferences},
+                premiumUntil: isPremium && new Date(Date.now() + MONTH_MS).toISOString(),
+            });
+            await relaunchApp(page);
+        });
+
+        expect(errors).toEqual([]);
+    },
+});
+
+/**
+ * Kills the app once its queued writes are done, and launches it again.
+ *
+ * @param {import('@playwright/test').Page} page
+ * @returns {Promise<void>}
+ */
+export async function relaunchApp(page) {
+    await page.evaluate(() => window.services.records.activeStore.getValue().readRecords([]));
+    await page.reload();
+    await waitForLaunch(page);
+}
+
+/**
+ * Taps the one control with this exact accessible name.
+ *
+ * @param {import('@playwright/test').Page} page
+ * @param {string | RegExp} name
+ * @param {string} [role]
+ * @returns {Promise<void>}
+ */
+export function tapControl(page, name, role = 'button') {
+    return page.getByRole(role, {name, exact: true}).click();
+}
+
+/**
+ * Locates text on the current screen, ignoring the screens beneath it.
+ *
+ * @param {import('@playwright/test').Page} page
+ * @param {string | RegExp} text
+ * @returns {import('@playwright/test').Locator}
+ */
+export function findText(page, text) {
+    return page.getByText(text).filter({visible: true}).first();
+}
+
+/**
+ * Saves `build/screenshots/<project>/<name>.png`, and checks the screen's controls and text.
+ *
+ * @param {import('@playwright/test').Page} page
+ * @param {string} name
+ * @returns {Promise<void>}
+ */
+export async function captureScreen(page, name) {
+    await page.waitForTimeout(ANIMATION_SETTLE_MS);
+    await page.screenshot({
+        path: path.join(PROJECT_DIRECTORY, 'build/screenshots', test.info().project.name, `${name}.png`),
+    });
+    expect.soft(await page.evaluate(findLayoutFaults), `layout faults of ${name}`).toEqual([]);
+}
+
+export {expect};

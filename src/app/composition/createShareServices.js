@@ -1,0 +1,4 @@
+/** Creates the services for a list's web link. */
+export function createShareServices() {
+    return {};
+}
