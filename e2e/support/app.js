@@ -82,6 +82,18 @@ export async function relaunchApp(page) {
 }
 
 /**
+ * Answers this page's rules requests with `snapshot`, leaving the server that other tests share unchanged.
+ * The app adopts it at its next launch.
+ *
+ * @param {import('@playwright/test').Page} page
+ * @param {import('../../src/core/ports/apiSchema').RulesSnapshot} snapshot
+ * @returns {Promise<void>}
+ */
+export async function serveSnapshot(page, snapshot) {
+    await page.route('**/rules/latest', (route) => route.fulfill({json: snapshot}));
+}
+
+/**
  * Taps the one control with this exact accessible name.
  *
  * @param {import('@playwright/test').Page} page
