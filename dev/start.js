@@ -1,0 +1,58 @@
+import concurrently from 'concurrently';
+import {PROJECT_DIRECTORY} from '../scripts/support/cargo.js';
+import {
+    APP_LINK_BASE,
+    buildDevServer,
+    buildServerEnvironment,
+    ensureDevDatabase,
+    waitUntilHealthy,
+} from './devServer.js';
+import {startMailCatcher} from './mailCatcher.js';
+
+const API_URL = 'http://localhost:8080';
+const PREVIEW_URL = 'http://localhost:5173';
+const METRO_URL = 'http://localhost:8081';
+const SMTP_PORT = 2525;
+
+function printMessage({recipient, subject, link}) {
+    console.log(`\n[mail] To ${recipient}: ${subject}\n[mail] In a browser: ${link}`);
+    const {pathname, hash} = new URL(link);
+    if (pathname === '/auth/link') {
+        console.log(`[mail] On a phone:   ${APP_LINK_BASE}${hash.slice(1)}\n`);
+    }
+}
+
+function printAddresses() {
+    console.log(`
+Warhost is running. Mailed links are printed here.
+
+  Preview  ${PREVIEW_URL}
+  API      ${API_URL}
+  Metro    ${METRO_URL}
+`);
+}
+
+const executable = buildDevServer();
+const serverDefaults = buildServerEnvironment({
+    databaseUrl: ensureDevDatabase(executable),
+    apiUrl: API_URL,
+    previewUrl: PREVIEW_URL,
+    smtpPort: SMTP_PORT,
+    photoDirectory: 'build/photos/dev',
+});
+await startMailCatcher(SMTP_PORT, printMessage);
+
+// The working directory makes a relative RULES_SOURCE relative to the repository root.
+const {result} = concurrently(
+    [
+        {name: 'server', command: `"${executable}" serve`, env: {...serverDefaults, ...process.env}},
+        {name: 'metro', command: 'npm start --silent'},
+        {name: 'preview', command: 'npm run preview --silent'},
+    ],
+    {cwd: PROJECT_DIRECTORY, killOthersOn: ['success', 'failure'], prefixColors: ['auto']},
+);
+waitUntilHealthy(API_URL).then(printAddresses);
+result.then(
+    () => process.exit(0),
+    () => process.exit(1),
+);
