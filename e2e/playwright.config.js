@@ -41,6 +41,12 @@ export default defineConfig({
     ],
     webServer: [
         {
+            command: 'node e2e/support/startServer.js',
+            cwd: PROJECT_DIRECTORY,
+            url: `${API_URL}/health`,
+            timeout: COLD_BUILD_TIMEOUT_MS,
+        },
+        {
             command: `npm run -s preview -- build --logLevel error && npm run -s preview -- preview --host 127.0.0.1 --port ${PREVIEW_PORT}`,
             cwd: PROJECT_DIRECTORY,
             env: {WARHOST_API_URL: API_URL},
