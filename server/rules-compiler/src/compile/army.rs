@@ -1,5 +1,7 @@
 //! Compiles one playable catalogue.
 
+use std::cmp::Reverse;
+
 use itertools::Itertools;
 
 use super::game::Game;
@@ -23,8 +25,12 @@ pub struct CompiledArmy<'a> {
     pub warscroll_entries: Vec<Entry<'a>>,
 }
 
-pub fn compile_army<'a>(game: &Game<'a>, catalogue: Entry<'a>) -> Result<CompiledArmy<'a>> {
-    let mut units = read_units(game, catalogue)?;
+pub fn compile_army<'a>(
+    game: &Game<'a>,
+    catalogue: Entry<'a>,
+    warnings: &mut Vec<String>,
+) -> Result<CompiledArmy<'a>> {
+    let mut units = read_units(game, catalogue, warnings)?;
     assign_regiment_options(game, catalogue, &mut units);
     let list_rules = ListRules::new(game, catalogue);
     list_rules.assign_exclusions(&mut units);
@@ -71,12 +77,27 @@ fn list_warscroll_links(
     })
 }
 
-fn read_units<'a>(game: &Game<'a>, catalogue: Entry<'a>) -> Result<Vec<Unit<'a>>> {
+/// Returns the units sorted by name. Of several links with one name, the most expensive is kept.
+fn read_units<'a>(
+    game: &Game<'a>,
+    catalogue: Entry<'a>,
+    warnings: &mut Vec<String>,
+) -> Result<Vec<Unit<'a>>> {
     let mut units = Vec::new();
     for entry in list_warscroll_links(catalogue, WarscrollKind::Unit) {
         units.extend(read_unit(game, catalogue, entry)?);
     }
-    units.sort_by_cached_key(|unit| unit.output.name.to_lowercase());
+    units.sort_by_cached_key(|unit| (unit.output.name.to_lowercase(), Reverse(unit.output.points)));
+    units.dedup_by(|unit, previous| {
+        let is_duplicate = unit.output.name == previous.output.name;
+        if is_duplicate {
+            warnings.push(format!(
+                "{}: skipped as a duplicate unit",
+                unit.entry.element().location
+            ));
+        }
+        is_duplicate
+    });
     Ok(units)
 }
 

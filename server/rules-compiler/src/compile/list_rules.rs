@@ -1,5 +1,7 @@
 //! Derives the rules that span a whole list by evaluating each unit beside every other unit.
 
+use std::iter;
+
 use itertools::Itertools;
 
 use super::force::{Force, is_list_constraint};
@@ -79,15 +81,16 @@ impl<'a> ListRules<'a> {
             .collect()
     }
 
+    /// The trial with two copies of `other` rules out a ratio whose maximum rises from -1 through 0.
     fn excludes(&self, unit: &Unit<'a>, other: &Unit<'a>) -> bool {
-        let is_allowed = |list: Force<'a>| {
-            let state = list.evaluate_list_rules();
+        let is_allowed = |other_count| {
+            let entries = iter::once(unit.entry).chain(iter::repeat_n(other.entry, other_count));
+            let state = self.empty_list.with_units(entries).evaluate_list_rules();
             !state.is_hidden
                 && !state.has_error
                 && state.get_bound(Bound::Max, Scope::Roster) != Some(0)
         };
-        !is_allowed(self.empty_list.with_units([unit.entry, other.entry]))
-            && is_allowed(self.empty_list.with_units([unit.entry]))
+        !is_allowed(1) && !is_allowed(2) && is_allowed(0)
     }
 
     /// Returns the `bound` on `unit` in a list that contains `others`.

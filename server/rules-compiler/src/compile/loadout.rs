@@ -146,7 +146,8 @@ impl Loadout {
                 alternatives.push((upgrade, subtract(default_indexes, &kept_indexes)));
             }
         }
-        for group in model.entry().children_of_kind(ElementKind::Group) {
+        let groups = model.entry().children_of_kind(ElementKind::Group);
+        for group in groups.filter(|&group| find_champion(group).is_none()) {
             let default_choice = find_default_choice(model, group)?;
             let replaced_indexes = match default_choice {
                 Some(choice) => self.index_default_weapons(&model.select_child(choice))?,

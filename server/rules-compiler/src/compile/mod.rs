@@ -24,10 +24,13 @@ use self::regiments_of_renown::compile_regiments_of_renown;
 use self::text::clean_name;
 use crate::battlescribe::{Database, ElementKind, parse_source};
 use crate::check::check_snapshot;
+use crate::corrections::{Correction, correct_content, load_corrections};
 use crate::error::Result;
 use crate::snapshot::RulesSnapshot;
 use crate::source::SourceFiles;
 use crate::supplement::{SourceContent, finish_snapshot};
+
+pub(crate) use self::text::split_variant_name;
 
 const SOURCE_CREDIT: &str = "the community files of the BSData contributors";
 
@@ -40,18 +43,31 @@ pub struct Compilation {
 
 /// Compiles, corrects and checks a snapshot. This is CPU-bound work that can take seconds.
 pub fn compile_snapshot(source: &SourceFiles) -> Result<Compilation> {
+    compile_with_corrections(source, &load_corrections())
+}
+
+/// Like [`compile_snapshot`], with `corrections` instead of those in `data/corrections`.
+pub fn compile_with_corrections(
+    source: &SourceFiles,
+    corrections: &[Correction],
+) -> Result<Compilation> {
     let parsed_source = parse_source(source, |name| name.contains("Path to Glory"))?;
     let mut warnings = parsed_source.warnings.clone();
     let database = Database::new(&parsed_source)?;
     let game = Game::new(&database, &list_season_ids(), &mut warnings)?;
 
-    let content = compile_content(&game, source)?;
+    let mut content = compile_content(&game, source, &mut warnings)?;
+    warnings.extend(correct_content(&mut content, corrections));
     let snapshot = finish_snapshot(content);
     check_snapshot(&snapshot)?;
     Ok(Compilation { snapshot, warnings })
 }
 
-fn compile_content(game: &Game, source: &SourceFiles) -> Result<SourceContent> {
+fn compile_content(
+    game: &Game,
+    source: &SourceFiles,
+    warnings: &mut Vec<String>,
+) -> Result<SourceContent> {
     let catalogues = game
         .system
         .database
@@ -63,7 +79,7 @@ fn compile_content(game: &Game, source: &SourceFiles) -> Result<SourceContent> {
 
     let armies: Vec<_> = army_catalogues
         .iter()
-        .map(|&catalogue| compile_army(game, catalogue))
+        .map(|&catalogue| compile_army(game, catalogue, warnings))
         .try_collect()?;
     let mut regiments = Vec::new();
     for catalogue in renown_catalogues {

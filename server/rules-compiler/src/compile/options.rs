@@ -110,7 +110,7 @@ impl<'g, 'a> OptionCollector<'g, 'a> {
             return Ok(&mut self.options[index]);
         }
         let roster = self.game.create_open_roster(self.catalogue);
-        let (warscrolls, parts): (Vec<_>, Vec<_>) = list_contents(choice.entry)
+        let (warscrolls, parts): (Vec<_>, Vec<_>) = list_contents(&roster, choice.entry)
             .into_iter()
             .unique_by(|entry| entry.target.id)
             .partition(|entry| entry.kind() == ElementKind::Unit);
@@ -184,15 +184,17 @@ fn find_restriction_text(choice: &Choice) -> Option<String> {
 }
 
 /// Returns `entry` with its nested spells and warscrolls, but not the parts of those warscrolls.
-fn list_contents(entry: Entry<'_>) -> Vec<Entry<'_>> {
-    let children = entry.children().filter(|child| match child.kind() {
+fn list_contents<'a>(roster: &Roster<'a>, entry: Entry<'a>) -> Vec<Entry<'a>> {
+    let is_visible = |child| !roster.evaluate_candidate(Roster::ROOT, child).is_hidden;
+    let children = entry.children().filter(|&child| match child.kind() {
+        // A manifestation is hidden until its spell is selected.
         ElementKind::Unit => true,
         ElementKind::Group | ElementKind::Upgrade => {
-            entry.kind() != ElementKind::Unit && !child.target.is_hidden
+            entry.kind() != ElementKind::Unit && is_visible(child)
         }
         _ => false,
     });
     iter::once(entry)
-        .chain(children.flat_map(list_contents))
+        .chain(children.flat_map(|child| list_contents(roster, child)))
         .collect()
 }

@@ -15,7 +15,7 @@ use crate::snapshot::{RegimentLimit, RegimentOptions};
 /// Members in the general's regiment, which is the largest.
 const MAX_MEMBER_COUNT: usize = 4;
 
-/// Sets `regiment_options` and `required_unit_ids`.
+/// Sets `regiment_options` and `required_unit_ids`. A unit that requires another is no auxiliary.
 pub fn assign_regiment_options<'a>(game: &Game<'a>, catalogue: Entry<'a>, units: &mut [Unit<'a>]) {
     let entries: Vec<_> = units.iter().map(|unit| unit.entry).collect();
     let empty_regiment = Force::new(game, catalogue, game.regiment_force);
@@ -63,6 +63,7 @@ pub fn assign_regiment_options<'a>(game: &Game<'a>, catalogue: Entry<'a>, units:
     for (unit, required) in mutual_pairs.chain(prerequisites) {
         let required_id = units[required].output.id.clone();
         units[unit].output.required_unit_ids.push(required_id);
+        units[unit].output.cannot_be_auxiliary = true;
     }
 }
 

@@ -77,10 +77,7 @@ fn read_regiment<'a>(
         members: Vec::new(),
         rules: Vec::new(),
     };
-    for entry in catalogue
-        .children()
-        .sorted_by_key(|entry| !entry.has_category("HERO"))
-    {
+    for entry in list_entries(catalogue) {
         let state = roster.evaluate_candidate(force_index, entry);
         if state.is_hidden {
             continue;
@@ -105,4 +102,20 @@ fn read_regiment<'a>(
         regiment,
         member_entries,
     })
+}
+
+/// Returns the root entries, heroes first, and the ability entries that the source forgets to link.
+fn list_entries(catalogue: Entry<'_>) -> impl Iterator<Item = Entry<'_>> {
+    let is_linked = move |entry: &Entry| {
+        catalogue
+            .children()
+            .any(|link| link.target.id == entry.target.id)
+    };
+    let unlinked_abilities = catalogue.shared_children().filter(move |entry| {
+        entry.kind() == ElementKind::Upgrade && entry.target.is_hidden && !is_linked(entry)
+    });
+    catalogue
+        .children()
+        .sorted_by_key(|entry| !entry.has_category("HERO"))
+        .chain(unlinked_abilities)
 }

@@ -50,7 +50,7 @@ pub fn read_unit<'a>(
     let output = ArmyUnit {
         id: entry.element().source_id.clone(),
         warscroll_id: entry.target.source_id.clone(),
-        name: clean_name(&state.name),
+        name: build_name(entry, &state.name),
         points: read_points(entry, &state)?,
         unit_size_min: size,
         unit_size_max: if can_reinforce { size * 2 } else { size },
@@ -72,6 +72,16 @@ pub fn read_unit<'a>(
         regiment_options: None,
     };
     Ok(Some(Unit { entry, output }))
+}
+
+/// An army that makes a warscroll a hero can also offer the ordinary unit under the same name.
+fn build_name(entry: Entry, source_name: &str) -> String {
+    let name = clean_name(source_name);
+    if !entry.has_category("HERO") || entry.without_link().has_category("HERO") {
+        return name;
+    }
+    let (base_name, variant_suffix) = name.split_at(split_variant_name(&name).0.len());
+    format!("{base_name} (Hero){variant_suffix}")
 }
 
 pub fn list_unit_ids(units: &[Unit], indexes: impl IntoIterator<Item = usize>) -> Vec<String> {
