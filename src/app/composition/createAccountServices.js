@@ -1,3 +1,5 @@
+import {createSessionStore} from 'infra/account/sessionStore';
+import {createPremiumService} from 'infra/premium/premiumService';
 import {ANONYMOUS_NAMESPACE} from 'infra/storage/recordRepository';
 
 /**
@@ -5,12 +7,20 @@ import {ANONYMOUS_NAMESPACE} from 'infra/storage/recordRepository';
  *
  * @param {object} services The ports and the local repositories.
  */
-export function createAccountServices({records}) {
+export function createAccountServices(services) {
+    const sessionStore = createSessionStore(services);
+    const premium = createPremiumService({...services, sessionStore});
+
     return {
+        premium,
+        session: sessionStore.session,
+        getAuthorizedClient: premium.getAuthorizedClient,
+
         /** Activates the stored session's namespace. Resolves, without the network, with a function that stops sync. */
         async startAccount() {
-            await records.activateNamespace(ANONYMOUS_NAMESPACE);
-            return () => {};
+            await sessionStore.loadSession();
+            await services.records.activateNamespace(ANONYMOUS_NAMESPACE);
+            return premium.startPremium();
         },
     };
 }

@@ -4,6 +4,7 @@ import {useMemo, useState} from 'react';
 import {findGameInProgress} from 'core/games';
 import {selectSummaries, useRecordCacheUpdates, useRecordStore, useRulesUpdate, useSetting} from 'app/hooks';
 import {useTheme} from 'app/theme';
+import {PaywallProvider} from './PaywallProvider';
 import {RouteLayout} from './RouteLayout';
 import {ACCOUNT_ROUTES} from './routes/accountRoutes';
 import {CALCULATOR_ROUTES} from './routes/calculatorRoutes';
@@ -75,18 +76,24 @@ export function AppNavigator() {
 
     return (
         <NavigationContainer ref={navigationRef} theme={navigationTheme} initialState={useInitialState()}>
-            <Stack.Navigator
-                screenLayout={renderRouteLayout}
-                screenOptions={{title: 'Warhost', headerShown: false, animation: isMotionReduced ? 'fade' : 'default'}}>
-                {Object.entries(ROUTES).map(([name, component]) => (
-                    <Stack.Screen
-                        key={name}
-                        name={name}
-                        component={component}
-                        options={TABS.some((tab) => tab.name === name) ? TAB_OPTIONS : undefined}
-                    />
-                ))}
-            </Stack.Navigator>
+            <PaywallProvider navigationRef={navigationRef}>
+                <Stack.Navigator
+                    screenLayout={renderRouteLayout}
+                    screenOptions={{
+                        title: 'Warhost',
+                        headerShown: false,
+                        animation: isMotionReduced ? 'fade' : 'default',
+                    }}>
+                    {Object.entries(ROUTES).map(([name, component]) => (
+                        <Stack.Screen
+                            key={name}
+                            name={name}
+                            component={component}
+                            options={TABS.some((tab) => tab.name === name) ? TAB_OPTIONS : undefined}
+                        />
+                    ))}
+                </Stack.Navigator>
+            </PaywallProvider>
             <AppSubscriptions navigationRef={navigationRef} />
         </NavigationContainer>
     );

@@ -1,4 +1,5 @@
 import {RulesBanner, Screen, ScreenContent, TabHeader} from 'app/components';
+import {PaywallRoute} from './PaywallRoute';
 
 function MoreRoute() {
     return (
@@ -11,7 +12,7 @@ function MoreRoute() {
     );
 }
 
-export const ACCOUNT_ROUTES = {More: MoreRoute};
+export const ACCOUNT_ROUTES = {More: MoreRoute, Paywall: PaywallRoute};
 
 /** Returns the route `{name, params}` for a magic link, or null for any other URL. */
 export function resolveAuthLink() {
