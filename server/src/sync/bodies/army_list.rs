@@ -1,5 +1,6 @@
 use std::collections::BTreeMap;
 
+use chrono::{DateTime, Utc};
 use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -25,6 +26,13 @@ pub struct ArmyList {
     saved_options: Vec<SavedOption>,
     /// `RulesSnapshot.version` at the last points review.
     data_version: String,
+    /// `RulesSnapshot.publishedAt` of `dataVersion`.
+    data_published_at: DateTime<Utc>,
+    saved_auxiliary_surcharge: u32,
+    /// Keys of the violations that no pending points review caused.
+    saved_violation_keys: Vec<String>,
+    /// True after an edit to a list that needs a points review, until the player accepts it.
+    is_review_pending: bool,
     units: Vec<ListUnit>,
 }
 
@@ -32,11 +40,14 @@ pub struct ArmyList {
 #[serde(rename_all = "camelCase")]
 struct ListUnit {
     id: Uuid,
-    army_unit_id: String,
+    /// Null after a change to an army that does not offer the unit.
+    army_unit_id: Option<String>,
     warscroll_id: String,
     name: String,
     /// Cost at `size`, without enhancements.
     saved_points: u32,
+    /// True when the rules already lacked the unit at the last points review.
+    was_removed: bool,
     size: u32,
     is_general: bool,
     role: ListUnitRole,
@@ -74,4 +85,6 @@ struct SavedOption {
     kind: String,
     name: String,
     points: u32,
+    /// True when the rules already lacked the option at the last points review.
+    was_removed: bool,
 }

@@ -1,0 +1,62 @@
+import uniqBy from 'lodash/uniqBy.js';
+import {formatCount, joinNames} from '../text/index.js';
+import {ARMY_OPTION_KINDS, OPTION_KIND_LABELS} from './labels.js';
+import {listEnhancementTables, listOptionChoices} from './optionChoices.js';
+
+/**
+ * An optional choice that a list has not used. It does not make the list invalid.
+ *
+ * @typedef {{key: string, title: string, fix: import('./validation/violation.js').Fix}} Hint
+ */
+
+function suggestOptions(resolvedList) {
+    const optionKinds = ARMY_OPTION_KINDS.filter(
+        (kind) => !resolvedList.list.optionIdsByKind[kind] && listOptionChoices(resolvedList, kind).length > 0,
+    );
+    if (optionKinds.length === 0) {
+        return [];
+    }
+    const title = `Pick your ${joinNames(optionKinds.map((kind) => OPTION_KIND_LABELS[kind].toLowerCase()))}`;
+    return [{key: 'unusedOptions', title, fix: {kind: 'chooseOptions', label: 'Choose', optionKinds}}];
+}
+
+function suggestCards({battleTacticCards, season}) {
+    const missingCount = season.battleTacticCardCount - battleTacticCards.length;
+    if (missingCount <= 0) {
+        return [];
+    }
+    const noun = battleTacticCards.length > 0 ? 'more battle tactic card' : 'battle tactic card';
+    return [
+        {
+            key: 'unusedCards',
+            title: `Pick ${formatCount(missingCount, noun)}`,
+            fix: {kind: 'chooseCards', label: 'Choose'},
+        },
+    ];
+}
+
+function suggestEnhancements(resolvedList) {
+    const hints = resolvedList.units.flatMap((unit) =>
+        listEnhancementTables(resolvedList, unit)
+            .filter(({bearers, limit}) => bearers.length < limit && !bearers.includes(unit))
+            .map(({kind}) => ({
+                key: `unusedEnhancement/${kind}`,
+                title: `${unit.name} can take one of the ${kind}`,
+                fix: {kind: 'editUnit', label: 'Choose', unitId: unit.id},
+            })),
+    );
+    return uniqBy(hints, 'key');
+}
+
+/**
+ * Returns the optional choices that a list has not used.
+ *
+ * @param {import('./resolveList.js').ResolvedList} resolvedList
+ * @returns {Hint[]}
+ */
+export function listHints(resolvedList) {
+    if (!resolvedList.army) {
+        return [];
+    }
+    return [...suggestOptions(resolvedList), ...suggestCards(resolvedList), ...suggestEnhancements(resolvedList)];
+}
