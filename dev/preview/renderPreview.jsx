@@ -3,6 +3,7 @@ import {createRoot} from 'react-dom/client';
 import {App} from 'app/App';
 import {createServices} from 'app/composition/createServices';
 import {createApiClient} from 'infra/api/apiClient';
+import {openWebSocket} from 'infra/api/openWebSocket';
 import {createAsyncKeyValueStorage} from 'infra/storage/asyncKeyValueStorage';
 import {systemEnvironment} from 'infra/support/systemEnvironment';
 import {createFakeBilling} from '../billing.fake';
@@ -17,6 +18,7 @@ const services = createServices({
     apiClient: createApiClient(import.meta.env.WARHOST_API_URL ?? 'http://localhost:8080'),
     billing: createFakeBilling(fakesStorage),
     environment: systemEnvironment,
+    openWebSocket,
     storage: createAsyncKeyValueStorage(),
     tokenStorage: createFakeTokenStorage(fakesStorage),
 });

@@ -25,6 +25,7 @@ export function createTestPorts(adapter = rejectRequest) {
         apiClient,
         billing: createFakeBilling(createFakeStorage()),
         environment: systemEnvironment,
+        openWebSocket: () => ({close() {}}),
         storage: createFakeStorage(),
         tokenStorage: createFakeTokenStorage(createFakeStorage()),
     };

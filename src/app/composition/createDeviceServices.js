@@ -1,4 +1,5 @@
 import {createApiClient} from 'infra/api/apiClient';
+import {openWebSocket} from 'infra/api/openWebSocket';
 import {createDocumentFilePicker} from 'infra/device/documentFilePicker';
 import {createKeychainTokenStorage} from 'infra/device/keychainTokenStorage';
 import {createNativeClipboard} from 'infra/device/nativeClipboard';
@@ -29,6 +30,7 @@ export function createDeviceServices({apiUrl, billing}) {
         filePicker: createDocumentFilePicker(),
         haptics: createNativeHaptics(),
         links: createNativeLinks(),
+        openWebSocket,
         photoFiles: createNativePhotoFiles(),
         photoPicker: createNativePhotoPicker(),
         shareSheet: createNativeShareSheet(),

@@ -18,6 +18,7 @@ import {createShareServices} from './createShareServices';
  * @property {import('core/ports/device').FilePicker} filePicker
  * @property {import('core/ports/device').Haptics} haptics
  * @property {import('core/ports/device').Links} links
+ * @property {(url: string, protocols: string[]) => WebSocket} openWebSocket
  * @property {import('core/ports/photos').PhotoFiles} photoFiles
  * @property {import('core/ports/photos').PhotoPicker} photoPicker
  * @property {import('core/ports/device').ShareSheet} shareSheet

@@ -51,8 +51,9 @@ export function createSessionStore({storage, tokenStorage}) {
         session.setValue({user, token});
     }
 
-    async function updateUser(user) {
+    async function updateUser(fields) {
         const current = session.getValue();
+        const user = {...current?.user, ...fields};
         if (current?.user.id === user.id && !isEqual(current.user, user)) {
             session.setValue({...current, user});
             await writeUser(user);
@@ -78,8 +79,8 @@ export function createSessionStore({storage, tokenStorage}) {
         session,
         loadSession: () => enqueueTask(loadSession),
         saveSession: (nextSession) => enqueueTask(() => saveSession(nextSession)),
-        /** Does nothing when another user has signed in since `user` was requested. */
-        updateUser: (user) => enqueueTask(() => updateUser(user)),
+        /** Does nothing unless `fields.id` is the signed-in user's. */
+        updateUser: (fields) => enqueueTask(() => updateUser(fields)),
         /** Does nothing when `token` is no longer the session's. */
         expireToken: (token) => enqueueTask(() => expireToken(token)),
         clearSession: () => enqueueTask(clearSession),

@@ -1,9 +1,23 @@
+import chunk from 'lodash/chunk.js';
 import {createObservable} from 'infra/support/observable';
+import {removeNamespaces} from './recordStorage';
 import {createRecordStore} from './recordStore';
 import {createRecordSummarizer} from './recordSummarizer';
 
 /** Holds the records made while no account is signed in. */
 export const ANONYMOUS_NAMESPACE = 'anonymous';
+
+const MOVE_BATCH_SIZE = 50;
+
+/** Copies before it removes, so it can be repeated after an interruption. An unreadable record stays in `source`. */
+async function moveRecords(source, target) {
+    for (const batchIds of chunk([...source.summariesById.getValue().keys()], MOVE_BATCH_SIZE)) {
+        const records = (await source.readRecords(batchIds)).filter(Boolean);
+        const ids = records.map(({id}) => id);
+        await target.updateRecords(ids, (record, index) => record ?? records[index]);
+        await source.removeRecords(ids.filter((id) => !target.unsavedIds.getValue().includes(id)));
+    }
+}
 
 /**
  * Creates the repository that holds one record store per namespace. Screens use the active one.
@@ -23,8 +37,22 @@ export function createRecordRepository({storage, rules, environment}) {
             storesByNamespace.set(namespace, createRecordStore({storage, namespace, summarizer, environment}));
         }
         const store = storesByNamespace.get(namespace);
-        await store.loadSummaries();
+        await Promise.all([store.loadSummaries(), store.loadSyncState()]);
         return store;
+    }
+
+    async function activateNamespace(namespace) {
+        activeStore.setValue(await openStore(namespace));
+    }
+
+    async function eraseNamespaces() {
+        await Promise.all([...storesByNamespace.values()].map((store) => store.closeStore()));
+        try {
+            await removeNamespaces(storage);
+        } finally {
+            storesByNamespace.clear();
+            await activateNamespace(ANONYMOUS_NAMESPACE);
+        }
     }
 
     rules.manifest.subscribe(() => activeStore.getValue()?.loadSummaries());
@@ -33,6 +61,10 @@ export function createRecordRepository({storage, rules, environment}) {
         activeStore,
         /** Resolves with a namespace's store once its summaries are loaded. */
         openStore,
-        activateNamespace: async (namespace) => activeStore.setValue(await openStore(namespace)),
+        activateNamespace,
+        /** Moves the anonymous records into the active store, which must be a user's. */
+        adoptAnonymousRecords: async () => moveRecords(await openStore(ANONYMOUS_NAMESPACE), activeStore.getValue()),
+        /** Erases every namespace from the device, and activates an empty anonymous one. */
+        eraseNamespaces,
     };
 }

@@ -1,5 +1,8 @@
 import {decodeValue, encodeValue, listKeys} from './storedValues';
 
+const NAMESPACES_PREFIX = 'accounts/';
+const SYNC_STATE_KEY = 'syncState';
+
 /**
  * Returns the prefix of every storage key that belongs to a namespace.
  *
@@ -7,11 +10,24 @@ import {decodeValue, encodeValue, listKeys} from './storedValues';
  * @returns {string}
  */
 export function getNamespacePrefix(namespace) {
-    return `accounts/${namespace}/`;
+    return `${NAMESPACES_PREFIX}${namespace}/`;
 }
 
 /**
- * Maps one namespace's records and summaries to storage keys. A read gives null for an absent or unreadable value.
+ * Removes every key of every namespace. Cursors go first, so an interruption leaves none ahead of its records.
+ *
+ * @param {import('core/ports/storage').KeyValueStorage} storage
+ * @returns {Promise<void>}
+ */
+export async function removeNamespaces(storage) {
+    const keys = await listKeys(storage, NAMESPACES_PREFIX);
+    await storage.removeMany(keys.filter((key) => key.endsWith(`/${SYNC_STATE_KEY}`)));
+    await storage.removeMany(keys);
+}
+
+/**
+ * Maps one namespace's records, summaries and sync state to storage keys.
+ * A read gives null for an absent or unreadable value.
  *
  * @param {import('core/ports/storage').KeyValueStorage} storage
  * @param {string} namespace
@@ -19,6 +35,7 @@ export function getNamespacePrefix(namespace) {
 export function createRecordStorage(storage, namespace) {
     const recordPrefix = `${getNamespacePrefix(namespace)}records/`;
     const summaryPrefix = `${getNamespacePrefix(namespace)}summaries/`;
+    const syncStateKey = getNamespacePrefix(namespace) + SYNC_STATE_KEY;
 
     async function readValues(prefix, ids) {
         const textsByKey = await storage.getMany(ids.map((id) => prefix + id));
@@ -40,6 +57,8 @@ export function createRecordStorage(storage, namespace) {
                     ...encodeEntries(summaryPrefix, summaries),
                 ]),
             ),
+        readSyncState: async () => decodeValue(await storage.getItem(syncStateKey)),
+        writeSyncState: (syncState) => storage.setMany({[syncStateKey]: encodeValue(syncState)}),
         removeEntries: (ids) => storage.removeMany(ids.flatMap((id) => [recordPrefix + id, summaryPrefix + id])),
     };
 }

@@ -1,5 +1,6 @@
 import chunk from 'lodash/chunk.js';
 import difference from 'lodash/difference.js';
+import noop from 'lodash/noop.js';
 import union from 'lodash/union.js';
 import zip from 'lodash/zip.js';
 import {createRecord, editRecord} from 'core/sync';
@@ -9,6 +10,14 @@ import {createRecordStorage} from './recordStorage';
 
 /** @typedef {import('core/sync/records').LocalRecord} LocalRecord */
 
+/**
+ * @typedef {object} SyncState
+ * @property {number} cursor The last revision pulled.
+ * @property {string | null} syncedAt When a cycle last completed.
+ * @property {string | null} rejectionStamp Rejected records are sent again when the current stamp differs from this.
+ */
+
+const INITIAL_SYNC_STATE = {cursor: 0, syncedAt: null, rejectionStamp: null};
 const REBUILD_BATCH_SIZE = 50;
 
 /**
@@ -23,13 +32,19 @@ const REBUILD_BATCH_SIZE = 50;
  */
 export function createRecordStore({storage, namespace, summarizer, environment}) {
     const recordStorage = createRecordStorage(storage, namespace);
-    const enqueueTask = createTaskQueue();
+    const appendToQueue = createTaskQueue();
     const summariesById = createObservable(new Map());
     const changedRecords = createObservable([]);
     const unsavedIds = createObservable([]);
+    const syncState = createObservable(INITIAL_SYNC_STATE);
+    let isClosed = false;
 
     /** Holds the records that a screen has opened and the unsaved ones, but not those that only pass through sync. */
     const cachedRecordsById = new Map();
+
+    function enqueueTask(task) {
+        return isClosed ? Promise.reject(new Error(`store of namespace ${namespace} is closed`)) : appendToQueue(task);
+    }
 
     async function readRecords(ids) {
         const uncachedIds = ids.filter((id) => !cachedRecordsById.has(id));
@@ -125,6 +140,14 @@ export function createRecordStore({storage, namespace, summarizer, environment})
         clearUnsavedIds(ids);
     }
 
+    async function saveSyncState(changes) {
+        syncState.setValue({...syncState.getValue(), ...changes});
+        // The stored cursor must not pass a record that exists only in memory.
+        if (unsavedIds.getValue().length === 0) {
+            await recordStorage.writeSyncState(syncState.getValue());
+        }
+    }
+
     function editBody(record, updateBody) {
         const body = record?.body && updateBody(record.body);
         return body === record?.body ? record : editRecord(record, body, environment);
@@ -138,7 +161,12 @@ export function createRecordStore({storage, namespace, summarizer, environment})
         changedRecords,
         /** The ids of records whose latest write failed. */
         unsavedIds,
+        /** The namespace's `SyncState`. */
+        syncState,
 
+        loadSyncState: () =>
+            enqueueTask(async () => syncState.setValue((await recordStorage.readSyncState()) ?? INITIAL_SYNC_STATE)),
+        saveSyncState: (changes) => enqueueTask(() => saveSyncState(changes)),
         /** Reads the summaries, and rebuilds those that are missing or outdated. */
         loadSummaries: () => enqueueTask(loadSummaries),
         /** Resolves with the record or null, and keeps it in memory for fast edits. Rejects when it is unreadable. */
@@ -167,5 +195,10 @@ export function createRecordStore({storage, namespace, summarizer, environment})
             enqueueTask(() =>
                 Promise.allSettled(unsavedIds.getValue().map((id) => writeRecords([cachedRecordsById.get(id)]))),
             ),
+        /** Resolves when the queued operations are done. Later ones reject, so nothing is written after an erasure. */
+        closeStore() {
+            isClosed = true;
+            return appendToQueue(noop);
+        },
     };
 }

@@ -33,8 +33,10 @@ export function createRecordSummarizer(rules) {
                 return summarizeList(body, await rules.loadFactionRules(body.factionId));
             case 'game':
                 return summarizeGame(body);
-            default:
+            case 'collectionItem':
                 return body;
+            default:
+                return {};
         }
     }
 

@@ -1,0 +1,2 @@
+export * from './authLink.js';
+export * from './credentials.js';
