@@ -1,1 +1,16 @@
+export {proposeScoring, sumScoringLines} from './conditions.js';
+export * from './descriptions.js';
+export {recordAction, undoLastAction} from './events.js';
+export * from './history.js';
+export {CONTROL_LABELS, getObjectiveControl, listObjectives, toggleObjective} from './objectives.js';
+export * from './points.js';
+export {calculateReachableScore} from './reachableScore.js';
+export * from './resources.js';
+export * from './result.js';
+export * from './setup.js';
+export * from './sideLists.js';
+export * from './sides.js';
+export * from './state.js';
 export * from './summary.js';
+export * from './tactics.js';
+export * from './turns.js';

@@ -1,23 +1,108 @@
+import uniq from 'lodash/uniq.js';
+import {calculateReachableScore} from './reachableScore.js';
+import {mapSides, SIDES} from './sides.js';
+import {countPlayedRounds, deriveGameState} from './state.js';
+import {countCardSlots, listAchievedRounds, UNNAMED_TACTIC} from './tactics.js';
+
+/** @typedef {import('../ports/apiSchema').Game} Game */
+
+/**
+ * @typedef {object} SideSummary
+ * @property {number} score
+ * @property {number[]} objectivePoints By round, for the rounds that were played. Empty in a manual entry.
+ * @property {number[]} tacticPoints Likewise.
+ * @property {number[]} seizedRounds The rounds in which the side seized the initiative.
+ * @property {number[]} declinedRounds The rounds in which it could have, and went second.
+ * @property {number | null} dropCount Null when it is not recorded.
+ * @property {{id: string, name: string, achievedRounds: number[]}[]} cards `achievedRounds[i]` is the round in which
+ *     stage `stageNames[i]` was completed. Stages that were not completed have no element.
+ */
+
+/**
+ * Typed names are trimmed, and empty when the player gave none.
+ *
+ * @typedef {Pick<Game, 'status' | 'result' | 'endReason' | 'isManualEntry' | 'startedAt' | 'rounds' | 'currentRound'
+ *     | 'listId' | 'myFactionId' | 'myFaction' | 'opponentFactionId' | 'opponentFaction' | 'opponentName'
+ *     | 'battleplan' | 'eventName'> & {
+ *     listName: string | null,
+ *     battleplanId: string | null,
+ *     seasonId: string | null,
+ *     maxScore: number | null,
+ *     firstSides: Array<import('./sides.js').Side | null>,
+ *     stageNames: string[],
+ *     tacticNames: string[],
+ *     me: SideSummary,
+ *     opponent: SideSummary,
+ * }} GameSummary
+ */
+
 /** Increment when the shape or meaning of a game summary changes. */
 export const GAME_SUMMARY_FORMAT = 1;
 
-/**
- * Returns what Home, history and statistics read of a game.
- *
- * @param {import('../ports/apiSchema').Game} game
- * @returns {object}
- */
-export function summarizeGame(game) {
-    return {status: game.status, startedAt: game.startedAt};
+function summarizeSide(state, playedRounds, side) {
+    const {cards, dropCount} = state.game.armies[side];
+    return {
+        score: state.scores[side],
+        objectivePoints: playedRounds.map(({turns}) => turns[side].objectivePoints),
+        tacticPoints: playedRounds.map(({turns}) => turns[side].tacticPoints),
+        seizedRounds: playedRounds.filter(({seizingSide}) => seizingSide === side).map(({round}) => round),
+        declinedRounds: playedRounds.filter(({decliningSide}) => decliningSide === side).map(({round}) => round),
+        dropCount: dropCount || null,
+        cards: cards.flatMap((card, slotIndex) =>
+            card ? [{id: card.id, name: card.name, achievedRounds: listAchievedRounds(state, {side, slotIndex})}] : [],
+        ),
+    };
+}
+
+/** A shortened game has a lower maximum than its season. */
+function calculateMaxScore(game) {
+    return game.rounds === game.season?.roundCount
+        ? game.season.maxScore
+        : calculateReachableScore(deriveGameState({...game, currentRound: 1, events: []}), 'me');
+}
+
+function listTacticNames({game, rounds}) {
+    if (countCardSlots(game) > 0) {
+        return [];
+    }
+    const names = rounds.flatMap(({turns}) => SIDES.map((side) => turns[side].attemptsBySlot.get(0)?.name));
+    return uniq(names.filter((name) => name && name !== UNNAMED_TACTIC));
 }
 
 /**
- * Returns the game to resume: the most recently edited one in progress that is not a conflict copy.
+ * Returns what Home, history and statistics read of a game. Open play has a null `seasonId` and `maxScore`, and its
+ * `firstSides` are the sides that had priority.
  *
- * @template {{status: string, conflictOf: string | null}} Summary
- * @param {Summary[]} gameSummaries Most recently edited first.
- * @returns {Summary | null}
+ * @param {Game} game
+ * @returns {GameSummary}
  */
-export function findGameInProgress(gameSummaries) {
-    return gameSummaries.find((summary) => summary.status === 'inProgress' && !summary.conflictOf) ?? null;
+export function summarizeGame(game) {
+    const state = deriveGameState(game);
+    const playedRounds = game.isManualEntry ? [] : state.rounds.slice(0, countPlayedRounds(game));
+
+    return {
+        status: game.status,
+        result: game.result,
+        endReason: game.endReason,
+        isManualEntry: game.isManualEntry,
+        startedAt: game.startedAt,
+        rounds: game.rounds,
+        currentRound: game.currentRound,
+        listId: game.listId,
+        listName: game.myList?.name ?? null,
+        myFactionId: game.myFactionId,
+        myFaction: game.myFaction,
+        opponentFactionId: game.opponentFactionId,
+        opponentFaction: game.opponentFaction,
+        opponentName: game.opponentName.trim(),
+        battleplanId: game.battleplanRules?.id ?? null,
+        battleplan: game.battleplan.trim(),
+        eventName: game.eventName.trim(),
+        seasonId: game.season?.id ?? null,
+        maxScore: calculateMaxScore(game),
+        firstSides: playedRounds.map(({firstSide, prioritySide}) => firstSide ?? prioritySide),
+        stageNames: game.season?.stageNames ?? [],
+        tacticNames: listTacticNames(state),
+        ...mapSides((side) => summarizeSide(state, playedRounds, side)),
+    };
 }

@@ -1,0 +1,36 @@
+/** @typedef {import('../ports/apiSchema').GameSide} Side */
+
+/** @type {Side[]} */
+export const SIDES = ['me', 'opponent'];
+
+/**
+ * Returns the side that plays against `side`.
+ *
+ * @param {Side} side
+ * @returns {Side}
+ */
+export function getOtherSide(side) {
+    return side === 'me' ? 'opponent' : 'me';
+}
+
+/**
+ * Returns one value for each side.
+ *
+ * @template Value
+ * @param {(side: Side) => Value} getValue
+ * @returns {Record<Side, Value>}
+ */
+export function mapSides(getValue) {
+    return {me: getValue('me'), opponent: getValue('opponent')};
+}
+
+/**
+ * Returns what the player reads for a side: "You", the opponent's name or "Opponent".
+ *
+ * @param {{opponentName: string}} game A game, its set-up or its summary.
+ * @param {Side} side
+ * @returns {string}
+ */
+export function getSideName(game, side) {
+    return side === 'me' ? 'You' : game.opponentName.trim() || 'Opponent';
+}
