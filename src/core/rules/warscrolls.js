@@ -62,3 +62,24 @@ export function countWeapons(warscroll, size, weaponOptionCounts = {}) {
     }
     return weaponCounts;
 }
+
+/**
+ * Returns the text that takes the position of a faction's name on a warscroll that no faction lists.
+ *
+ * @param {Warscroll} warscroll
+ * @returns {string}
+ */
+export function describeSharedWarscroll(warscroll) {
+    return warscroll.kind === 'manifestation' ? 'Universal manifestation' : 'Regiment of Renown';
+}
+
+/**
+ * Divides "Ysolde Varr, the Last Light" or "Pactlord (Scourge of Aqshy)" into a name and what qualifies it.
+ *
+ * @param {string} fullName
+ * @returns {{name: string, epithet?: string}}
+ */
+export function splitWarscrollName(fullName) {
+    const [, name = fullName, afterComma, inParentheses] = fullName.match(/^(.+?)(?:, (.+)| \(([^()]+)\))$/) ?? [];
+    return {name, epithet: afterComma ?? inParentheses};
+}

@@ -1,0 +1,46 @@
+import {useQuery} from '@tanstack/react-query';
+import {useDeferredValue, useMemo} from 'react';
+import {buildSearchIndex, searchRules, tokenizeQuery} from 'core/rules';
+import {useRulesManifest} from './useRules';
+import {useServices} from './useServices';
+
+/**
+ * Builds the search index of the loaded rules, once per version.
+ *
+ * @param {{isEnabled?: boolean}} [options] Nothing is parsed or indexed until `isEnabled` is true.
+ * @returns {import('@tanstack/react-query').UseQueryResult<import('core/rules/search/searchIndex').SearchIndex>}
+ */
+export function useSearchIndex({isEnabled = true} = {}) {
+    const {rules} = useServices();
+    const {version, factions} = useRulesManifest();
+
+    return useQuery({
+        queryKey: ['searchIndex', version],
+        queryFn: async () =>
+            buildSearchIndex({
+                sharedRules: await rules.loadSnapshot([]),
+                factionIds: factions.map(({id}) => id),
+                loadFactionRules: rules.loadFactionRules,
+            }),
+        enabled: isEnabled,
+        gcTime: Infinity,
+    });
+}
+
+/**
+ * Searches every faction's warscrolls by name, keyword and weapon.
+ *
+ * @param {string} query
+ * @returns {{isActive: boolean, isPending: boolean, isError: boolean, results: import('core/rules/search/searchRules').SearchResult[]}}
+ *     `isActive` is false while the query is too short to search for.
+ */
+export function useWarscrollSearch(query) {
+    const {data: index, isPending, isError} = useSearchIndex();
+    const deferredQuery = useDeferredValue(query);
+    const results = useMemo(
+        () => (index && searchRules(index, deferredQuery, {group: 'warscrolls'})[0]?.results) ?? [],
+        [index, deferredQuery],
+    );
+
+    return {isActive: tokenizeQuery(deferredQuery).length > 0, isPending, isError, results};
+}
