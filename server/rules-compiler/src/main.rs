@@ -65,7 +65,7 @@ fn write_snapshot(snapshot: &RulesSnapshot, output_file: &Path) -> Result {
         json.len()
     );
     println!(
-        "{} factions, {army_count} armies, {} units, {} Regiments of Renown",
+        "factions: {}, armies: {army_count}, units: {}, Regiments of Renown: {}",
         snapshot.factions.len(),
         snapshot.count_units(),
         snapshot.regiments_of_renown.len()

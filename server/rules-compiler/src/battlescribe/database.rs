@@ -5,7 +5,7 @@ use std::iter;
 
 use super::element::{Element, ElementKind, Id};
 use super::logic::Modifier;
-use super::parse::ParsedSource;
+use super::parse::{MAX_DEPTH, ParsedSource};
 use crate::error::{CompileError, Result};
 
 /// The parsed elements, indexed by id. The first definition of a duplicated id wins.
@@ -36,9 +36,9 @@ impl<'a> Database<'a> {
         for root in &source.roots {
             database.index_element(root);
         }
-        let (mut started_ids, mut finished_ids) = (HashSet::new(), HashSet::new());
+        let mut heights_by_target_id = HashMap::new();
         for root in &source.roots {
-            database.check_links(root, &mut started_ids, &mut finished_ids)?;
+            database.check_links(root, 0, &mut heights_by_target_id)?;
         }
         Ok(database)
     }
@@ -87,31 +87,36 @@ impl<'a> Database<'a> {
         }
     }
 
+    /// Returns the number of levels below `element`, following links.
     fn check_links(
         &self,
         element: &Element,
-        started_ids: &mut HashSet<Id>,
-        finished_ids: &mut HashSet<Id>,
-    ) -> Result<()> {
+        depth: usize,
+        heights_by_target_id: &mut HashMap<Id, usize>,
+    ) -> Result<usize> {
         let mut linked_ids = element.target_id.iter().chain(&element.imported_ids);
         if !linked_ids.all(|id| self.source.defined_ids.contains(id)) {
             return Err(element
                 .location
                 .build_error("no file defines the linked targetId"));
         }
-        if let Some(target) = element
+        let target = element
             .target_id
-            .and_then(|id| self.elements_by_id.get(&id))
-        {
-            if started_ids.insert(target.id) {
-                self.check_links(target, started_ids, finished_ids)?;
-                finished_ids.insert(target.id);
-            } else if !finished_ids.contains(&target.id) {
-                return Err(element.location.build_error("the link is part of a cycle"));
-            }
+            .and_then(|id| self.elements_by_id.get(&id));
+        let known_height = target.and_then(|target| heights_by_target_id.get(&target.id).copied());
+        let mut height = known_height.unwrap_or(0);
+        if depth + height > MAX_DEPTH {
+            let message = format!("links form a cycle or nest deeper than {MAX_DEPTH} levels");
+            return Err(element.location.build_error(message));
         }
-        let mut children = element.shared_children.iter().chain(&element.children);
-        children.try_for_each(|child| self.check_links(child, started_ids, finished_ids))
+        if let (Some(target), None) = (target, known_height) {
+            height = self.check_links(target, depth + 1, heights_by_target_id)? + 1;
+            heights_by_target_id.insert(target.id, height);
+        }
+        for child in element.shared_children.iter().chain(&element.children) {
+            height = height.max(self.check_links(child, depth + 1, heights_by_target_id)? + 1);
+        }
+        Ok(height)
     }
 }
 

@@ -5,6 +5,7 @@ mod element;
 mod evaluate;
 mod logic;
 mod parse;
+mod parse_element;
 mod parse_logic;
 mod roster;
 

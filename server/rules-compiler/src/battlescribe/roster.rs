@@ -135,6 +135,12 @@ impl<'a> Roster<'a> {
         let is_match = |other: &Node| other.matches(query.child_id);
         match query.scope {
             Scope::Ancestor => self.lineage(node).skip(1).any(is_match),
+            // The source uses this scope to test for an enclosing force at any depth.
+            Scope::Parent => self
+                .lineage(node)
+                .skip(1)
+                .filter(|other| other.index == node.parent_index || other.is_force())
+                .any(is_match),
             scope => self.resolve_scope(node, scope).is_some_and(is_match),
         }
     }

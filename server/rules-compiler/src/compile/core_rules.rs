@@ -87,6 +87,12 @@ fn read_tactic(profile: Entry, stage: &str) -> Result<BattleTactic> {
         .and_then(|text| text.split_once(':'));
     let (name, body) = parts
         .ok_or_else(|| profile.build_error(format!("{stage} must have the form \"Name: text\"")))?;
+    // The marker that closes a bold name can follow the colon.
+    let body = if name.starts_with('*') {
+        body.trim_start_matches('*')
+    } else {
+        body
+    };
     Ok(BattleTactic {
         stage: stage.to_owned(),
         name: strip_markup(name),
