@@ -1,0 +1,72 @@
+import {Fragment} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Divider, Span, Text} from 'app/components';
+import {useTableLayout} from 'app/components/rules/CharacteristicColumns';
+import {SPACING} from 'app/theme';
+
+/** @typedef {import('core/rules/characteristics').Characteristic} Characteristic */
+
+const MAX_DISPLAY_VALUE_LENGTH = 3;
+
+/**
+ * Large values above their labels.
+ *
+ * @param {{characteristics: Characteristic[]}} props
+ */
+export function CharacteristicRow({characteristics}) {
+    const [largeVariant, smallVariant] = useTableLayout().isStacked ? ['title', 'heading'] : ['display', 'title'];
+    const hasLongValue = characteristics.some(({value}) => value.length > MAX_DISPLAY_VALUE_LENGTH);
+
+    return (
+        <View style={styles.row}>
+            {characteristics.map(({label, value}, index) => (
+                <Fragment key={label}>
+                    {index > 0 && <Divider isVertical style={styles.divider} />}
+                    <View accessible role="group" aria-label={`${label} ${value}`} style={styles.cell}>
+                        <Text
+                            variant={hasLongValue ? smallVariant : largeVariant}
+                            color={label === 'Ward' ? 'accent' : 'textPrimary'}>
+                            {value}
+                        </Text>
+                        <Text variant="overline" color="textTertiary">
+                            {label}
+                        </Text>
+                    </View>
+                </Fragment>
+            ))}
+        </View>
+    );
+}
+
+/**
+ * The characteristics on one line of the compact header.
+ *
+ * @param {{characteristics: Characteristic[]}} props
+ */
+export function CharacteristicLine({characteristics}) {
+    return (
+        <View style={styles.line}>
+            {characteristics.map(({label, value}) => (
+                <Text key={label} variant="label" color="onFaction">
+                    {value}
+                    <Span font="regular">{` ${label}`}</Span>
+                </Text>
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.gap, paddingBottom: SPACING.gap},
+    cell: {flexGrow: 1, minWidth: 58, alignItems: 'center', paddingHorizontal: 2},
+    divider: {marginTop: SPACING.gap},
+    line: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'center',
+        columnGap: 14,
+        marginTop: -6,
+        paddingHorizontal: SPACING.screen,
+        paddingBottom: 10,
+    },
+});

@@ -1,0 +1,83 @@
+import Dices from 'lucide-react-native/icons/dices';
+import {useMemo} from 'react';
+import {Animated} from 'react-native';
+import {describeSharedWarscroll, findUnitOffer, listCharacteristics, splitWarscrollName} from 'core/rules';
+import {formatCount, joinDetails} from 'core/text';
+import {Button, PendingScreen, Screen, ScreenFooter, SCROLL_PROPS} from 'app/components';
+import {useFaction, useFactionRules} from 'app/hooks';
+import {BookmarkButton} from '../shared/BookmarkButton';
+import {MissingPageScreen} from '../shared/MissingPageScreen';
+import {CompactHeader, ExpandedHeader, HeaderButtons, useScrollOffset} from '../shared/PageHeader';
+import {CharacteristicLine} from './Characteristics';
+import {WarscrollContent} from './WarscrollContent';
+
+const LABELS_BY_KIND = {unit: 'Unit', manifestation: 'Manifestation', terrain: 'Faction terrain'};
+
+function describeArmyUnit({points, unitSizeMin, isUnique, isLegends}) {
+    return joinDetails([
+        `${points} pts`,
+        formatCount(unitSizeMin, 'model'),
+        isUnique && 'Unique',
+        isLegends && 'Legends',
+    ]);
+}
+
+function WarscrollPage({rules, warscroll, link, onOpenPage, onOpenCalculator, onBack}) {
+    const faction = useFaction(warscroll.factionId);
+    const {scrollOffset, scrollProps} = useScrollOffset();
+    const offer = useMemo(() => findUnitOffer(rules, link), [rules, link]);
+    const {name, epithet} = splitWarscrollName(offer?.armyUnit.name ?? warscroll.name);
+    const ownerName = faction.name ?? describeSharedWarscroll(warscroll);
+
+    function openCalculator() {
+        const unit = {factionId: link.factionId, warscrollId: warscroll.id, size: offer?.armyUnit.unitSizeMin};
+        onOpenCalculator(warscroll.weapons.length > 0 ? {attacker: unit} : {target: unit});
+    }
+
+    return (
+        <Screen>
+            <CompactHeader faction={faction} title={name} scrollOffset={scrollOffset}>
+                <CharacteristicLine characteristics={listCharacteristics(warscroll)} />
+            </CompactHeader>
+            <HeaderButtons onBack={onBack}>
+                <BookmarkButton
+                    bookmark={{title: warscroll.name, detail: ownerName, factionId: warscroll.factionId, link}}
+                />
+            </HeaderButtons>
+            <Animated.ScrollView {...SCROLL_PROPS} {...scrollProps}>
+                <ExpandedHeader
+                    faction={faction}
+                    overline={ownerName}
+                    title={name}
+                    epithet={epithet}
+                    caption={offer ? describeArmyUnit(offer.armyUnit) : LABELS_BY_KIND[warscroll.kind]}
+                />
+                <WarscrollContent rules={rules} warscroll={warscroll} offer={offer} onOpenPage={onOpenPage} />
+            </Animated.ScrollView>
+            <ScreenFooter>
+                <Button label="Use in calculator" icon={Dices} flex={3} onPress={openCalculator} />
+            </ScreenFooter>
+        </Screen>
+    );
+}
+
+/**
+ * One warscroll in full, with the points and regiment options of the army that it was opened from.
+ *
+ * @param {object} props
+ * @param {import('core/rules/links').WarscrollLink} props.link
+ * @param {(link: import('core/rules/bookmarks').PageLink) => void} props.onOpenPage
+ * @param {(sides: {attacker?: object, target?: object}) => void} props.onOpenCalculator A weaponless unit is the target.
+ * @param {() => void} props.onBack
+ */
+export function WarscrollScreen({link, onBack, ...callbacks}) {
+    const rulesQuery = useFactionRules(link.factionId);
+    if (!rulesQuery.isSuccess) {
+        return <PendingScreen query={rulesQuery} onBack={onBack} />;
+    }
+    const warscroll = rulesQuery.data?.warscrollsById.get(link.warscrollId);
+    if (!warscroll) {
+        return <MissingPageScreen link={link} onBack={onBack} />;
+    }
+    return <WarscrollPage rules={rulesQuery.data} warscroll={warscroll} link={link} onBack={onBack} {...callbacks} />;
+}
