@@ -1,18 +1,18 @@
 @font-face {
     font-family: Barlow;
-    src: url('Barlow-Regular.ttf');
+    src: url('/assets/Barlow-Regular.ttf');
     font-display: swap;
 }
 @font-face {
     font-family: Barlow;
     font-weight: 600;
-    src: url('Barlow-SemiBold.ttf');
+    src: url('/assets/Barlow-SemiBold.ttf');
     font-display: swap;
 }
 @font-face {
     font-family: Grenze;
     font-weight: 600;
-    src: url('Grenze-SemiBold.ttf');
+    src: url('/assets/Grenze-SemiBold.ttf');
     font-display: swap;
 }
 

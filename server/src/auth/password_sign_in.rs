@@ -17,6 +17,7 @@ use crate::{
 #[derive(Deserialize, ToSchema)]
 pub struct Credentials {
     /// Trimmed and lowercased by the server.
+    #[schema(max_length = 254)]
     email: String,
     #[schema(value_type = String, format = Password, min_length = 8, max_length = 128)]
     password: SecretString,

@@ -128,14 +128,18 @@ impl AppStoreClient {
             fs::read(&config.private_key_file).context("cannot read APP_STORE_PRIVATE_KEY_FILE")?;
         let root_der = fs::read(&config.root_certificate_file)
             .context("cannot read APP_STORE_ROOT_CERTIFICATE_FILE")?;
-        Ok(Self {
+        let client = Self {
             config: config.clone(),
             http_client,
             private_key: EncodingKey::from_ec_pem(&key_pem)
                 .context("APP_STORE_PRIVATE_KEY_FILE is not a PEM-encoded EC key")?,
             signature_verifier: AppleSignatureVerifier::new(&root_der)
                 .context("APP_STORE_ROOT_CERTIFICATE_FILE is not a DER-encoded certificate")?,
-        })
+        };
+        client
+            .create_api_token()
+            .context("APP_STORE_PRIVATE_KEY_FILE is not a P-256 key")?;
+        Ok(client)
     }
 
     /// A signature outlives a refund, so the signed transaction only identifies the subscription.

@@ -8,7 +8,7 @@ mod source;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 pub use publish::{PublishedSnapshot, list_snapshots, publish_snapshot, republish_snapshot};
-pub use refresh::{RefreshOutcome, publish_update, refresh_rules};
+pub use refresh::{RefreshOutcome, refresh_rules};
 pub(crate) use refresh::{run_initial_refresh, run_refresh};
 pub use source::RulesSource;
 

@@ -17,16 +17,10 @@ pub enum RefreshOutcome {
     AlreadyPublished,
 }
 
-/// Compiles `source` and publishes the result if it is new. A failure keeps the current snapshot.
+/// Compiles `source` and publishes the result, unless that would undo a rollback or lose over a
+/// fifth of the units. A failure keeps the current snapshot.
 pub async fn refresh_rules(pool: &PgPool, source: &RulesSource) -> anyhow::Result<RefreshOutcome> {
-    publish_update(pool, source.compile_snapshot().await?).await
-}
-
-/// Publishes `snapshot` unless that would undo a rollback or lose over a fifth of the units.
-pub async fn publish_update(
-    pool: &PgPool,
-    snapshot: RulesSnapshot,
-) -> anyhow::Result<RefreshOutcome> {
+    let snapshot = source.compile_snapshot().await?;
     let history = list_snapshots(pool).await?;
     if history
         .iter()
