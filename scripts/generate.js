@@ -1,4 +1,4 @@
-// Writes the files that derive from the server's Rust code. With --check, fails if any of them is stale.
+// Writes the files that derive from the server's Rust code and from package.json. With --check, fails if any is stale.
 
 import fs from 'node:fs';
 import path from 'node:path';
@@ -7,6 +7,7 @@ import openapiTypescript, {astToString, COMMENT_HEADER} from 'openapi-typescript
 import {buildDevServer, runDevCommand} from '../dev/devServer.js';
 import {PROJECT_DIRECTORY} from './support/cargo.js';
 import {buildRulesAssets, writeProjectFiles} from './support/generatedFiles.js';
+import {buildLicenceAsset} from './support/licences.js';
 
 async function generateTypes(openapiJson) {
     const syntaxTree = await openapiTypescript(openapiJson, {rootTypes: true, rootTypesNoSchemaPrefix: true});
@@ -27,6 +28,7 @@ const files = [
     {relativePath: 'server/openapi.json', content: openapiJson},
     {relativePath: 'src/core/ports/apiSchema.d.ts', content: await generateTypes(openapiJson)},
     ...buildRulesAssets(JSON.parse(runDevCommand(executable, ['print-sample-rules']))),
+    buildLicenceAsset(),
 ];
 
 if (values.check) {

@@ -2,7 +2,15 @@ import {DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef}
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo, useState} from 'react';
 import {findGameInProgress} from 'core/games';
-import {selectSummaries, useRecordCacheUpdates, useRecordStore, useRulesUpdate, useSetting} from 'app/hooks';
+import {
+    selectSummaries,
+    useRecordCacheUpdates,
+    useRecordStore,
+    useRulesUpdate,
+    useServices,
+    useSetting,
+} from 'app/hooks';
+import {useForegroundRefresh} from 'app/hooks/useForegroundRefresh';
 import {useTheme} from 'app/theme';
 import {PaywallProvider} from './PaywallProvider';
 import {RouteLayout} from './RouteLayout';
@@ -15,6 +23,7 @@ import {LIST_ROUTES} from './routes/listRoutes';
 import {RULES_ROUTES} from './routes/rulesRoutes';
 import {STATISTICS_ROUTES} from './routes/statisticsRoutes';
 import {HOME_TAB, TABS} from './tabs';
+import {useAccountChangeReset} from './useAccountChangeReset';
 import {useIncomingLinks} from './useIncomingLinks';
 
 const Stack = createNativeStackNavigator();
@@ -43,10 +52,11 @@ function renderRouteLayout({route, navigation, children}) {
 
 function useInitialState() {
     const [hasSeenWelcome] = useSetting('hasSeenWelcome');
+    const {session} = useServices();
     const store = useRecordStore();
 
     const [initialState] = useState(() => {
-        if (!hasSeenWelcome) {
+        if (!hasSeenWelcome && !session.getValue()) {
             return {routes: [{name: 'Welcome'}]};
         }
         const game = findGameInProgress(selectSummaries(store.summariesById.getValue(), 'game'));
@@ -64,6 +74,8 @@ function createNavigationTheme(scheme, background) {
 function AppSubscriptions({navigationRef}) {
     useRecordCacheUpdates();
     useRulesUpdate();
+    useForegroundRefresh();
+    useAccountChangeReset(navigationRef);
     useIncomingLinks(navigationRef);
     return null;
 }
