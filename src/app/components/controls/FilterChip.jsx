@@ -75,7 +75,7 @@ const useStyles = createThemedStyles((colors) => ({
         alignItems: 'center',
         justifyContent: 'center',
         gap: 5,
-        paddingHorizontal: SPACING.card,
+        paddingHorizontal: 10,
         borderWidth: 1,
         borderColor: colors.border,
         borderRadius: 18,
