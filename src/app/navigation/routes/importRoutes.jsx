@@ -1,6 +1,89 @@
-export const IMPORT_ROUTES = {};
+import {useIsFocused, usePreventRemove} from '@react-navigation/native';
+import {useState} from 'react';
+import {findListLink} from 'core/listFormats';
+import {ConfirmationSheet} from 'app/components';
+import {ImportScreen} from 'app/screens/listImport/ImportScreen';
+import {LinkPreviewScreen} from 'app/screens/listImport/LinkPreviewScreen';
+import {ImportPreviewScreen} from 'app/screens/listImport/preview/ImportPreviewScreen';
+import {PremiumRoute} from '../PremiumRoute';
+import {openTab} from '../tabs';
 
-/** Returns the route `{name, params}` for a list link, or null for any other URL. */
-export function resolveListLink() {
-    return null;
+/** ImportList, then ImportPreview. */
+const IMPORT_ROUTE_COUNT = 2;
+
+function createPreviewProps(navigation, {gameId, isForNewGame}) {
+    return {
+        gameId,
+        isForNewGame,
+        onBack: navigation.goBack,
+        onListSaved: (listId) => openTab(navigation, 'Lists', {name: 'ListEditor', params: {listId}}),
+        onGameUpdated: (id) =>
+            gameId
+                ? navigation.pop(IMPORT_ROUTE_COUNT)
+                : openTab(navigation, 'Games', {name: 'GameTracker', params: {gameId: id}}),
+        onUseInNewGame: (opponentList) =>
+            isForNewGame
+                ? navigation.popTo('NewGame', {opponentList}, {merge: true})
+                : openTab(navigation, 'Games', {name: 'NewGame', params: {opponentList}}),
+    };
+}
+
+function TextImport({navigation, gameId, isForNewGame}) {
+    const [hasTypedText, setHasTypedText] = useState(false);
+    const [blockedAction, setBlockedAction] = useState(null);
+    usePreventRemove(useIsFocused() && hasTypedText, ({data}) => setBlockedAction(data.action));
+
+    return (
+        <>
+            <ImportScreen
+                isForOpponent={Boolean(gameId || isForNewGame)}
+                onPreview={(source) => navigation.navigate('ImportPreview', {source, gameId, isForNewGame})}
+                onTypedTextChange={setHasTypedText}
+                onClose={navigation.goBack}
+            />
+            {blockedAction && (
+                <ConfirmationSheet
+                    title="Discard this text?"
+                    message="It hasn’t been imported."
+                    confirmLabel="Discard text"
+                    cancelLabel="Keep editing"
+                    onConfirm={() => navigation.dispatch(blockedAction)}
+                    onClose={() => setBlockedAction(null)}
+                />
+            )}
+        </>
+    );
+}
+
+function ImportListRoute({navigation, route: {params = {}}}) {
+    return (
+        <PremiumRoute>
+            {params.link ? (
+                <LinkPreviewScreen
+                    link={params.link}
+                    onImportText={() => navigation.replace('ImportList')}
+                    {...createPreviewProps(navigation, {})}
+                />
+            ) : (
+                <TextImport navigation={navigation} {...params} />
+            )}
+        </PremiumRoute>
+    );
+}
+
+function ImportPreviewRoute({navigation, route: {params}}) {
+    return <ImportPreviewScreen source={params.source} {...createPreviewProps(navigation, params)} />;
+}
+
+export const IMPORT_ROUTES = {ImportList: ImportListRoute, ImportPreview: ImportPreviewRoute};
+
+/**
+ * Returns the route for a list link, or null for any other URL.
+ *
+ * @param {string} url
+ * @returns {{name: string, params: {link: string}} | null}
+ */
+export function resolveListLink(url) {
+    const link = findListLink(url);
+    return link === null ? null : {name: 'ImportList', params: {link}};
 }

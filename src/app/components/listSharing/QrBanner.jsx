@@ -1,0 +1,84 @@
+import clamp from 'lodash/clamp.js';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import {formatCount, joinDetails} from 'core/text';
+import {BannerRod, FactionPanel, Icon, Text} from 'app/components';
+import {useFaction} from 'app/hooks';
+import {HERALDRY_COLORS, RADII, SPACING} from 'app/theme';
+
+/** A camera needs dark modules on a light ground, in both themes. */
+const CODE_COLORS = {module: '#131110', ground: '#FFFDF7'};
+const QUIET_ZONE = 16;
+const BANNER_PADDING = 26;
+
+/** The height of everything in the sheet other than the code. */
+const SURROUNDING_HEIGHT = 500;
+
+/**
+ * A faction banner with a list's name and a QR code. Without a `value`, it shows `icon` and `message` in that position.
+ *
+ * @param {object} props
+ * @param {import('core/armyLists/resolveList').ResolvedList} props.resolvedList
+ * @param {string | null} props.value
+ * @param {import('../Icon').IconSource} props.icon
+ * @param {string} props.message
+ */
+export function QrBanner({resolvedList, value, icon, message}) {
+    const {list, armyOfRenownName, factionName, totalPoints, dropCount} = resolvedList;
+    const faction = useFaction(list.factionId);
+    const size = clamp(useWindowDimensions().height - SURROUNDING_HEIGHT, 208, 248);
+
+    return (
+        <View style={[styles.banner, {width: size + 2 * BANNER_PADDING}]}>
+            <BannerRod style={styles.rod} />
+            <FactionPanel faction={faction} edgeDepth={20}>
+                <View style={styles.titles}>
+                    <Text variant="figureSmall" color="onFaction" align="center" isProportional numberOfLines={2}>
+                        {list.name}
+                    </Text>
+                    <Text variant="caption" color="onFaction" align="center">
+                        {joinDetails([
+                            armyOfRenownName ?? factionName,
+                            `${totalPoints} pts`,
+                            formatCount(dropCount, 'drop'),
+                        ])}
+                    </Text>
+                </View>
+                {value ? (
+                    <View accessible role="img" aria-label="QR code" style={[styles.tile, styles.code]}>
+                        <QRCode
+                            value={value}
+                            ecl="L"
+                            size={size - 2 * QUIET_ZONE}
+                            color={CODE_COLORS.module}
+                            backgroundColor={CODE_COLORS.ground}
+                        />
+                    </View>
+                ) : (
+                    <View style={[styles.tile, styles.placeholder, {width: size, minHeight: size}]}>
+                        <Icon source={icon} size={40} strokeWidth={1.5} color="emblemBorder" />
+                        <Text color="onFaction" align="center">
+                            {message}
+                        </Text>
+                    </View>
+                )}
+            </FactionPanel>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    banner: {alignSelf: 'center', paddingTop: SPACING.gap},
+    rod: {marginHorizontal: -SPACING.card},
+    titles: {gap: 2, paddingHorizontal: SPACING.screen, paddingTop: SPACING.screen, paddingBottom: SPACING.card},
+    tile: {marginBottom: 20, padding: QUIET_ZONE, borderRadius: RADII.field},
+    code: {backgroundColor: CODE_COLORS.ground},
+    placeholder: {
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: SPACING.card,
+        borderWidth: 1,
+        borderStyle: 'dashed',
+        borderColor: HERALDRY_COLORS.emblemBorder,
+    },
+});
