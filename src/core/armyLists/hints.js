@@ -9,28 +9,31 @@ import {listEnhancementTables, listOptionChoices} from './optionChoices.js';
  * @typedef {{key: string, title: string, fix: import('./validation/violation.js').Fix}} Hint
  */
 
-function suggestOptions(resolvedList) {
-    const optionKinds = ARMY_OPTION_KINDS.filter(
+function listUnusedOptions(resolvedList) {
+    return ARMY_OPTION_KINDS.filter(
         (kind) => !resolvedList.list.optionIdsByKind[kind] && listOptionChoices(resolvedList, kind).length > 0,
-    );
-    if (optionKinds.length === 0) {
-        return [];
-    }
-    const title = `Pick your ${joinNames(optionKinds.map((kind) => OPTION_KIND_LABELS[kind].toLowerCase()))}`;
-    return [{key: 'unusedOptions', title, fix: {kind: 'chooseOptions', label: 'Choose', optionKinds}}];
+    ).map((kind) => ({
+        kind,
+        phrase: `a ${OPTION_KIND_LABELS[kind].toLowerCase()}${kind === 'terrain' ? ' feature' : ''}`,
+    }));
 }
 
-function suggestCards({battleTacticCards, season}) {
-    const missingCount = season.battleTacticCardCount - battleTacticCards.length;
-    if (missingCount <= 0) {
+function listUnusedCards({battleTacticCards, season}) {
+    const unusedCount = season.battleTacticCardCount - battleTacticCards.length;
+    const noun = battleTacticCards.length > 0 ? 'more battle tactic card' : 'battle tactic card';
+    return unusedCount > 0 ? [{kind: 'battleTacticCard', phrase: formatCount(unusedCount, noun)}] : [];
+}
+
+function suggestOptions(resolvedList) {
+    const unusedChoices = [...listUnusedOptions(resolvedList), ...listUnusedCards(resolvedList)];
+    if (unusedChoices.length === 0) {
         return [];
     }
-    const noun = battleTacticCards.length > 0 ? 'more battle tactic card' : 'battle tactic card';
     return [
         {
-            key: 'unusedCards',
-            title: `Pick ${formatCount(missingCount, noun)}`,
-            fix: {kind: 'chooseCards', label: 'Choose'},
+            key: 'unusedOptions',
+            title: `Pick ${joinNames(unusedChoices.map(({phrase}) => phrase))}`,
+            fix: {kind: 'chooseOptions', label: 'Choose', optionKinds: unusedChoices.map(({kind}) => kind)},
         },
     ];
 }
@@ -58,5 +61,5 @@ export function listHints(resolvedList) {
     if (!resolvedList.army) {
         return [];
     }
-    return [...suggestOptions(resolvedList), ...suggestCards(resolvedList), ...suggestEnhancements(resolvedList)];
+    return [...suggestOptions(resolvedList), ...suggestEnhancements(resolvedList)];
 }

@@ -1,4 +1,5 @@
 import {formatKeyword} from '../rules/warscrolls.js';
+import {formatCount} from '../text/index.js';
 
 /** The kinds of which a list has at most one option each, in display order. */
 export const ARMY_OPTION_KINDS = ['formation', 'spellLore', 'prayerLore', 'manifestationLore', 'terrain'];
@@ -13,6 +14,8 @@ export const OPTION_KIND_LABELS = {
     battleTacticCard: 'Battle tactic card',
     regimentOfRenown: 'Regiment of Renown',
 };
+
+const SOLE_VIOLATION_LABELS = {missingGeneral: 'No general', removedArmy: 'No longer in data'};
 
 const NOTABLE_KEYWORD_PATTERN = /^(WARMASTER|HERO|INFANTRY|CAVALRY|MONSTER|WAR MACHINE|BEAST|WIZARD|PRIEST)( \(|$)/;
 
@@ -42,4 +45,21 @@ export function describeUnitRole(unit, {regiments}) {
         return regiment.name;
     }
     return unit.isGeneral ? 'General' : `Leads ${regiment.name.toLowerCase()}`;
+}
+
+/**
+ * Returns a list's validity in a word or two.
+ *
+ * @param {string[]} violationCodes One per violation.
+ * @returns {string}
+ */
+export function describeValidity(violationCodes) {
+    if (violationCodes.length === 0) {
+        return 'Valid';
+    }
+    if (violationCodes.includes('overLimit')) {
+        return 'Over limit';
+    }
+    const soleLabel = violationCodes.length === 1 && SOLE_VIOLATION_LABELS[violationCodes[0]];
+    return soleLabel || formatCount(violationCodes.length, 'problem');
 }

@@ -3,12 +3,13 @@ import range from 'lodash/range.js';
 import sortBy from 'lodash/sortBy.js';
 import {scaleCountToSize} from '../rules/warscrolls.js';
 import {findUniqueCopy} from './composition.js';
+import {ARMY_OPTION_KINDS} from './labels.js';
+import {setOption} from './listEdits.js';
+import {resolveList} from './resolveList.js';
 import {resolveRegimentOfRenown} from './resolveUnits.js';
 import {explainUnavailableOption, explainUnavailableRegiment} from './validation/availabilityRules.js';
 import {getEnhancementLimit} from './validation/enhancementRules.js';
 import {hasLegalWeapons} from './validation/unitRules.js';
-
-export {explainIneligibleGeneral} from './validation/generalRules.js';
 
 /** @typedef {import('./resolveList.js').ResolvedList} ResolvedList */
 /** @typedef {import('./resolveUnits.js').ResolvedUnit} ResolvedUnit */
@@ -96,4 +97,18 @@ export function listRegimentOfRenownChoices(resolvedList) {
         )
         .map(({id}) => resolveRegimentOfRenown({id, memberCounts: {}}, resolvedList))
         .map((choice) => ({...choice, duplicate: choice.units.find((unit) => findUniqueCopy(unit, fieldedUnits))}));
+}
+
+/**
+ * Chooses each option that is free and has no alternative, which spares the player a tap.
+ *
+ * @param {import('../ports/apiSchema').ArmyList} list
+ * @param {import('../rules/factionRules.js').FactionRules} factionRules
+ * @returns {import('../ports/apiSchema').ArmyList}
+ */
+export function chooseSoleFreeOptions(list, factionRules) {
+    const resolvedList = resolveList(list, factionRules);
+    return ARMY_OPTION_KINDS.map((kind) => listOptionChoices(resolvedList, kind))
+        .filter((options) => options.length === 1 && options[0].pointsBySeasonId[resolvedList.season.id] === 0)
+        .reduce((result, [option]) => setOption(result, option.kind, option.id), list);
 }

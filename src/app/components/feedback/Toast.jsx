@@ -43,6 +43,11 @@ export function showToast(message, action = {}) {
     AccessibilityInfo.announceForAccessibility(message);
 }
 
+/** Hides the current toast, for when its action no longer applies. */
+export function hideToast() {
+    Toast.hide();
+}
+
 /** Draws the toasts. The app renders it once, above the navigator. */
 export function ToastHost() {
     const insets = useSafeAreaInsets();

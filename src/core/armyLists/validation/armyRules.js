@@ -60,7 +60,7 @@ function checkCardCount({battleTacticCards, season}) {
         createViolation('tooManyTacticCards', {
             title: 'Too many battle tactic cards',
             detail: `A list has at most ${season.battleTacticCardCount}.`,
-            fix: {kind: 'chooseCards', label: 'Choose'},
+            fix: {kind: 'chooseOptions', label: 'Choose', optionKinds: ['battleTacticCard']},
         }),
     ];
 }

@@ -5,7 +5,7 @@ import {formatCount, joinNames} from '../../text/index.js';
  * What resolves a violation or follows a hint. `label` is the text of its control.
  *
  * @typedef {{label: string} & (
- *     | {kind: 'showPoints' | 'editSettings' | 'arrange' | 'chooseGeneral' | 'chooseCards' | 'allowLegends'}
+ *     | {kind: 'showPoints' | 'editSettings' | 'arrange' | 'chooseGeneral' | 'allowLegends'}
  *     | {kind: 'editUnit' | 'moveUnit' | 'setGeneral', unitId: string}
  *     | {kind: 'setUnitSize', unitId: string, size: number}
  *     | {kind: 'removeUnits', unitIds: string[]}
