@@ -11,6 +11,7 @@
 }
 @font-face {
     font-family: Grenze;
+    font-feature-settings: 'lnum';
     font-weight: 600;
     src: url('/assets/Grenze-SemiBold.ttf');
     font-display: swap;
@@ -61,7 +62,6 @@
     box-sizing: border-box;
     margin: 0;
     padding: 0;
-    font-feature-settings: 'lnum' !important;
 }
 
 [hidden] {
@@ -162,6 +162,7 @@ a {
     gap: 12px;
     max-width: 24rem;
     text-align: center;
+    text-wrap: balance;
 }
 
 .emblem {
@@ -276,6 +277,7 @@ input[aria-invalid] {
     background: var(--surface-raised);
     font-size: 0.875rem;
     text-align: start;
+    text-wrap: wrap;
 }
 
 .notice.danger {

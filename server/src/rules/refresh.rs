@@ -1,7 +1,6 @@
 //! The scheduled job that keeps the published snapshot current.
 
 use anyhow::ensure;
-use rules_compiler::snapshot::RulesSnapshot;
 use sqlx::PgPool;
 
 use super::{RulesSource, list_snapshots, publish_snapshot};

@@ -1,0 +1,5 @@
+mod magic_link;
+mod password_change;
+mod password_sign_in;
+mod rate_limits;
+mod tokens;

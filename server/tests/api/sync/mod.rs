@@ -1,0 +1,4 @@
+mod conflicts;
+mod pull;
+mod push;
+mod rejections;
