@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import {createTextFilter, normalizeName} from '../text/index.js';
-import {describePastSeasons, getOptionTableName} from './options.js';
+import {describePastSeasons, findTerrainPoints, getOptionTableName} from './options.js';
 import {getUnitTypeKeyword} from './warscrolls.js';
 
 /** @typedef {import('./factionRules').FactionRules} FactionRules */
@@ -11,6 +11,7 @@ import {getUnitTypeKeyword} from './warscrolls.js';
  * @typedef {object} CatalogWarscroll
  * @property {string} id
  * @property {string} name
+ * @property {number} [points] Absent for a manifestation.
  * @property {import('../ports/apiSchema').Warscroll} warscroll
  * @property {import('../ports/apiSchema').ArmyUnit} [armyUnit] Absent for a manifestation or terrain feature.
  */
@@ -42,13 +43,19 @@ function listWarscrolls(rules, army) {
         ...army.units.map((armyUnit) => ({
             id: armyUnit.id,
             name: armyUnit.name,
+            points: armyUnit.points,
             warscroll: rules.warscrollsById.get(armyUnit.warscrollId),
             armyUnit,
         })),
         ...[...optionWarscrollIds]
             .map((id) => rules.warscrollsById.get(id))
             .filter((warscroll) => warscroll.factionId !== null)
-            .map((warscroll) => ({id: warscroll.id, name: warscroll.name, warscroll})),
+            .map((warscroll) => ({
+                id: warscroll.id,
+                name: warscroll.name,
+                points: findTerrainPoints(rules, warscroll),
+                warscroll,
+            })),
     ];
 }
 

@@ -5,6 +5,7 @@ import {QuickReferenceScreen} from 'app/screens/rules/reference/QuickReferenceSc
 import {SeasonScreen} from 'app/screens/rules/reference/SeasonScreen';
 import {RulesScreen} from 'app/screens/rules/RulesScreen/RulesScreen';
 import {WarscrollScreen} from 'app/screens/rules/WarscrollScreen/WarscrollScreen';
+import {openTab} from '../tabs';
 
 const ROUTE_NAMES_BY_LINK_TYPE = {faction: 'Faction', warscroll: 'Warscroll'};
 const ROUTE_NAMES_BY_REFERENCE = {quickReference: 'QuickReference', season: 'SeasonRules', glossary: 'Glossary'};
@@ -32,6 +33,7 @@ function WarscrollRoute({route, navigation}) {
             link={link}
             onOpenPage={usePageOpener(navigation)}
             onOpenCalculator={(sides) => navigation.push('DamageOdds', sides)}
+            onOpenList={(listId) => openTab(navigation, 'Lists', {name: 'ListEditor', params: {listId}})}
             onBack={navigation.goBack}
         />
     );

@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import {joinDetails} from '../../text/index.js';
 import {createArmyPage, createRegimentOfRenownLink, createWarscrollLink} from '../links.js';
-import {describePastSeasons, getLatestOptionPoints, getOptionTableName} from '../options.js';
+import {describeOptionKind, describePastSeasons, findTerrainPoints, getLatestOptionPoints} from '../options.js';
 import {describeSharedWarscroll, formatKeyword} from '../warscrolls.js';
 
 /**
@@ -38,8 +38,7 @@ function createAbilityEntry(ability, {sourceName, subtitle, relatedPages}) {
     };
 }
 
-function listWarscrollEntries(warscroll, {link, ownerName, armyUnit}) {
-    const isLegends = armyUnit?.isLegends;
+function listWarscrollEntries(warscroll, {link, ownerName, points, isLegends}) {
     const detail = joinDetails([ownerName, isLegends && 'Legends']);
     const weaponTags = new Set(warscroll.weapons.flatMap((weapon) => [weapon.name, ...weapon.abilities]));
     const source = {
@@ -54,7 +53,7 @@ function listWarscrollEntries(warscroll, {link, ownerName, armyUnit}) {
             detail,
             link,
             tags: [...warscroll.keywords.map(formatKeyword), ...weaponTags],
-            points: armyUnit?.points,
+            points,
             isLegends,
             warscroll,
         },
@@ -76,7 +75,7 @@ function listArmyEntries(faction, army) {
 
 function listOptionEntries(option, {seasons, ownerName, relatedPages}) {
     const points = getLatestOptionPoints(option, seasons) || undefined;
-    const detail = joinDetails([getOptionTableName(option), ownerName, option.isLegends && 'Legends']);
+    const detail = joinDetails([describeOptionKind(option), ownerName, option.isLegends && 'Legends']);
     const subtitle = joinDetails([
         detail,
         points && `${points} pts`,
@@ -115,7 +114,8 @@ function listManifestationPages(option, warscrollsById, fallbackFactionId) {
  * @param {import('../factionRules').FactionRules} rules
  * @returns {SearchEntry[]}
  */
-export function listFactionEntries({faction, seasons, warscrollsById}) {
+export function listFactionEntries(rules) {
+    const {faction, seasons, warscrollsById} = rules;
     // A later pair replaces an earlier one, which leaves the main army's full-size unit.
     const units = faction.armies.toReversed().flatMap((army) => sortBy(army.units, 'unitSizeMin'));
     const unitsByWarscrollId = new Map(units.map((unit) => [unit.warscrollId, unit]));
@@ -124,7 +124,8 @@ export function listFactionEntries({faction, seasons, warscrollsById}) {
         listWarscrollEntries(warscroll, {
             link: createWarscrollLink(warscroll, faction.id),
             ownerName: faction.name,
-            armyUnit: unitsByWarscrollId.get(warscroll.id),
+            points: unitsByWarscrollId.get(warscroll.id)?.points ?? findTerrainPoints(rules, warscroll),
+            isLegends: unitsByWarscrollId.get(warscroll.id)?.isLegends,
         }),
     );
     const optionEntries = faction.options

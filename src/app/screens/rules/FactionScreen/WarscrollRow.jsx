@@ -41,11 +41,11 @@ export function WarscrollHeadings({warscroll}) {
  * @param {import('core/rules/armyCatalog').CatalogWarscroll} props.item
  * @param {import('./sections').ArmyContext} props.context
  */
-export function WarscrollRow({item: {name, warscroll, armyUnit}, context: {rules, army, openLink}}) {
+export function WarscrollRow({item: {name, points, warscroll, armyUnit}, context: {rules, army, openLink}}) {
     const {isStacked} = useTableLayout();
     const characteristics = listCharacteristics(warscroll).slice(0, COLUMN_WIDTHS.length);
     const detail = joinDetails([
-        armyUnit && `${armyUnit.points} pts`,
+        points !== undefined && `${points} pts`,
         armyUnit?.unitSizeMin > 1 && `${armyUnit.unitSizeMin} models`,
         warscroll.wardSave && `Ward\u00a0${warscroll.wardSave}+`,
     ]);

@@ -133,6 +133,6 @@ const styles = StyleSheet.create({
     bannerRow: {marginBottom: 4},
     banners: {flexDirection: 'row', gap: SPACING.gap, paddingHorizontal: SPACING.gap},
     banner: {flex: 1},
-    panel: {flexGrow: 1},
-    bannerContent: {flexGrow: 1, alignItems: 'center', justifyContent: 'space-between', gap: 2, padding: SPACING.card},
+    panel: {flexGrow: 1, minHeight: 184},
+    bannerContent: {flexGrow: 1, alignItems: 'center', justifyContent: 'space-around', gap: 2, padding: SPACING.card},
 });

@@ -45,7 +45,7 @@ function NoResults({index, query, grandAlliance, onChangeQuery, onChangeAlliance
 function Filters({groups, selectedGroup, onChangeGroup, grandAlliance, onChangeAlliance}) {
     return (
         <View style={styles.margins}>
-            <ChipRow isScrollable>
+            <ChipRow key={grandAlliance} isScrollable>
                 {grandAlliance ? (
                     <FilterChip label={grandAlliance} isSelected onPress={() => onChangeAlliance(null)} />
                 ) : null}
@@ -53,7 +53,7 @@ function Filters({groups, selectedGroup, onChangeGroup, grandAlliance, onChangeA
                     groups.map((group) => (
                         <FilterChip
                             key={group.key}
-                            label={`${group.title} ${group.results.length}`}
+                            label={`${group.title} · ${group.results.length}`}
                             isSelected={group === selectedGroup}
                             onPress={() => onChangeGroup(group === selectedGroup ? null : group.key)}
                         />
@@ -89,11 +89,10 @@ export const SearchResults = memo(function SearchResultsContent({onOpenLink, ...
         ? [{...selectedGroup, data: selectedGroup.results}]
         : groups.map((group) => ({...group, data: group.results.slice(0, PREVIEW_COUNT)}));
 
-    // Each `key` returns a scroll view to its start when a filter changes.
+    // The `key` returns the list to its top when the group changes.
     return (
         <>
             <Filters
-                key={grandAlliance}
                 groups={groups}
                 selectedGroup={selectedGroup}
                 onChangeGroup={setGroupKey}

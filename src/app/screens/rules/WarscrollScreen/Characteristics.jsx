@@ -14,15 +14,21 @@ const MAX_DISPLAY_VALUE_LENGTH = 3;
  * @param {{characteristics: Characteristic[]}} props
  */
 export function CharacteristicRow({characteristics}) {
-    const [largeVariant, smallVariant] = useTableLayout().isStacked ? ['title', 'heading'] : ['display', 'title'];
+    const {isStacked} = useTableLayout();
+    const [largeVariant, smallVariant] = isStacked ? ['title', 'heading'] : ['display', 'title'];
     const hasLongValue = characteristics.some(({value}) => value.length > MAX_DISPLAY_VALUE_LENGTH);
+    const hasEqualCells = !isStacked && !hasLongValue;
 
     return (
         <View style={styles.row}>
             {characteristics.map(({label, value}, index) => (
                 <Fragment key={label}>
                     {index > 0 && <Divider isVertical style={styles.divider} />}
-                    <View accessible role="group" aria-label={`${label} ${value}`} style={styles.cell}>
+                    <View
+                        accessible
+                        role="group"
+                        aria-label={`${label} ${value}`}
+                        style={[styles.cell, hasEqualCells && styles.equalCell]}>
                         <Text
                             variant={hasLongValue ? smallVariant : largeVariant}
                             color={label === 'Ward' ? 'accent' : 'textPrimary'}>
@@ -58,7 +64,8 @@ export function CharacteristicLine({characteristics}) {
 
 const styles = StyleSheet.create({
     row: {flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.gap, paddingBottom: SPACING.gap},
-    cell: {flexGrow: 1, minWidth: 58, alignItems: 'center', paddingHorizontal: 2},
+    cell: {flexGrow: 1, alignItems: 'center', paddingHorizontal: 2},
+    equalCell: {flexBasis: 0},
     divider: {marginTop: SPACING.gap},
     line: {
         flexDirection: 'row',

@@ -2,8 +2,12 @@ import sortBy from 'lodash/sortBy.js';
 import {useState} from 'react';
 import {listAcceptingLeaders, summarizeRegimentOptions} from 'core/rules';
 import {formatCount, joinDetails} from 'core/text';
-import {BottomSheet, Card, CardItem, Section} from 'app/components';
+import {BottomSheet, Card, CardItem, Section, Text} from 'app/components';
 import {PageLinks} from '../shared/PageLinks';
+
+function sortUnits(units) {
+    return sortBy(units, ['isLegends', 'name']);
+}
 
 function UnitGroupSection({title, groups, onSelect}) {
     return (
@@ -15,8 +19,13 @@ function UnitGroupSection({title, groups, onSelect}) {
                             key={index}
                             title={group.label}
                             hasChevron
-                            onPress={() => onSelect({...group, title})}
-                        />
+                            onPress={() => onSelect({...group, title})}>
+                            {!group.units.every((unit) => group.label.includes(unit.name)) && (
+                                <Text variant="caption" color="textSecondary" numberOfLines={2}>
+                                    {joinDetails(sortUnits(group.units).map((unit) => unit.name))}
+                                </Text>
+                            )}
+                        </CardItem>
                     ))}
                 </Card>
             </Section>
@@ -60,10 +69,7 @@ export function RegimentOptions({rules, offer: {army, armyUnit}, onOpenPage}) {
             )}
             {openGroup && (
                 <BottomSheet title={openGroup.title} subtitle={openGroup.label} onClose={() => setOpenGroup(null)}>
-                    <PageLinks
-                        pages={sortBy(openGroup.units, ['isLegends', 'name']).map(createPage)}
-                        onOpenPage={onOpenPage}
-                    />
+                    <PageLinks pages={sortUnits(openGroup.units).map(createPage)} onOpenPage={onOpenPage} />
                 </BottomSheet>
             )}
         </>

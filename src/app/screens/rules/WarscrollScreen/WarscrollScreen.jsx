@@ -1,14 +1,20 @@
-import Dices from 'lucide-react-native/icons/dices';
 import {useMemo} from 'react';
 import {Animated} from 'react-native';
-import {describeSharedWarscroll, findUnitOffer, listCharacteristics, splitWarscrollName} from 'core/rules';
+import {
+    describeSharedWarscroll,
+    findTerrainPoints,
+    findUnitOffer,
+    listCharacteristics,
+    splitWarscrollName,
+} from 'core/rules';
 import {formatCount, joinDetails} from 'core/text';
-import {Button, PendingScreen, Screen, ScreenFooter, SCROLL_PROPS} from 'app/components';
+import {PendingScreen, Screen, SCROLL_PROPS} from 'app/components';
 import {useFaction, useFactionRules} from 'app/hooks';
 import {BookmarkButton} from '../shared/BookmarkButton';
 import {MissingPageScreen} from '../shared/MissingPageScreen';
 import {CompactHeader, ExpandedHeader, HeaderButtons, useScrollOffset} from '../shared/PageHeader';
 import {CharacteristicLine} from './Characteristics';
+import {WarscrollActions} from './WarscrollActions';
 import {WarscrollContent} from './WarscrollContent';
 
 const LABELS_BY_KIND = {unit: 'Unit', manifestation: 'Manifestation', terrain: 'Faction terrain'};
@@ -22,17 +28,17 @@ function describeArmyUnit({points, unitSizeMin, isUnique, isLegends}) {
     ]);
 }
 
-function WarscrollPage({rules, warscroll, link, onOpenPage, onOpenCalculator, onBack}) {
+function describeKind(rules, warscroll) {
+    const points = findTerrainPoints(rules, warscroll);
+    return joinDetails([points > 0 && `${points} pts`, LABELS_BY_KIND[warscroll.kind]]);
+}
+
+function WarscrollPage({rules, warscroll, link, onOpenPage, onOpenCalculator, onOpenList, onBack}) {
     const faction = useFaction(warscroll.factionId);
     const {scrollOffset, scrollProps} = useScrollOffset();
     const offer = useMemo(() => findUnitOffer(rules, link), [rules, link]);
     const {name, epithet} = splitWarscrollName(offer?.armyUnit.name ?? warscroll.name);
     const ownerName = faction.name ?? describeSharedWarscroll(warscroll);
-
-    function openCalculator() {
-        const unit = {factionId: link.factionId, warscrollId: warscroll.id, size: offer?.armyUnit.unitSizeMin};
-        onOpenCalculator(warscroll.weapons.length > 0 ? {attacker: unit} : {target: unit});
-    }
 
     return (
         <Screen>
@@ -50,13 +56,17 @@ function WarscrollPage({rules, warscroll, link, onOpenPage, onOpenCalculator, on
                     overline={ownerName}
                     title={name}
                     epithet={epithet}
-                    caption={offer ? describeArmyUnit(offer.armyUnit) : LABELS_BY_KIND[warscroll.kind]}
+                    caption={offer ? describeArmyUnit(offer.armyUnit) : describeKind(rules, warscroll)}
                 />
                 <WarscrollContent rules={rules} warscroll={warscroll} offer={offer} onOpenPage={onOpenPage} />
             </Animated.ScrollView>
-            <ScreenFooter>
-                <Button label="Use in calculator" icon={Dices} flex={3} onPress={openCalculator} />
-            </ScreenFooter>
+            <WarscrollActions
+                factionId={link.factionId}
+                warscroll={warscroll}
+                offer={offer}
+                onOpenCalculator={onOpenCalculator}
+                onOpenList={onOpenList}
+            />
         </Screen>
     );
 }
@@ -67,7 +77,8 @@ function WarscrollPage({rules, warscroll, link, onOpenPage, onOpenCalculator, on
  * @param {object} props
  * @param {import('core/rules/links').WarscrollLink} props.link
  * @param {(link: import('core/rules/bookmarks').PageLink) => void} props.onOpenPage
- * @param {(sides: {attacker?: object, target?: object}) => void} props.onOpenCalculator A weaponless unit is the target.
+ * @param {(sides: {attacker?: object, target?: object}) => void} props.onOpenCalculator
+ * @param {(listId: string) => void} props.onOpenList
  * @param {() => void} props.onBack
  */
 export function WarscrollScreen({link, onBack, ...callbacks}) {

@@ -105,7 +105,7 @@ export function HeaderButtons({onBack, children}) {
 
 const styles = StyleSheet.create({
     bar: {minHeight: BAR_HEIGHT, justifyContent: 'center', paddingHorizontal: 2 * TARGET_SIZE},
-    titles: {marginTop: -10, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.card},
+    titles: {marginTop: -10, paddingHorizontal: SPACING.screen, paddingBottom: 14},
     caption: {marginTop: 4},
     overlay: {position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1},
     buttons: {height: BAR_HEIGHT, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4},

@@ -1,0 +1,57 @@
+import Dices from 'lucide-react-native/icons/dices';
+import Plus from 'lucide-react-native/icons/plus';
+import {useState} from 'react';
+import {Button, ScreenFooter} from 'app/components';
+import {AddToListSheet} from 'app/components/lists/AddToListSheet';
+import {useTableLayout} from 'app/components/rules/CharacteristicColumns';
+
+/**
+ * The footer of a warscroll. Only a unit that an army offers can be added to a list, and a warscroll without weapons
+ * enters the calculator as the target.
+ *
+ * @param {object} props
+ * @param {string} props.factionId
+ * @param {import('core/ports/apiSchema').Warscroll} props.warscroll
+ * @param {ReturnType<typeof import('core/rules').findUnitOffer>} props.offer
+ * @param {(sides: {attacker?: object, target?: object}) => void} props.onOpenCalculator
+ * @param {(listId: string) => void} props.onOpenList
+ */
+export function WarscrollActions({factionId, warscroll, offer, onOpenCalculator, onOpenList}) {
+    const [isAddingToList, setIsAddingToList] = useState(false);
+    const hasRoomForIcons = !useTableLayout().isStacked;
+
+    function openCalculator() {
+        const unit = {factionId, warscrollId: warscroll.id, size: offer?.armyUnit.unitSizeMin ?? warscroll.modelCount};
+        onOpenCalculator(warscroll.weapons.length > 0 ? {attacker: unit} : {target: unit});
+    }
+
+    return (
+        <ScreenFooter>
+            {offer && (
+                <Button
+                    label="Add to list"
+                    variant="secondary"
+                    icon={hasRoomForIcons ? Plus : undefined}
+                    flex={2}
+                    onPress={() => setIsAddingToList(true)}
+                />
+            )}
+            <Button
+                label="Use in calculator"
+                icon={hasRoomForIcons ? Dices : undefined}
+                flex={3}
+                onPress={openCalculator}
+            />
+            {isAddingToList && offer && (
+                <AddToListSheet
+                    factionId={factionId}
+                    warscrollId={warscroll.id}
+                    armyId={offer.army.id}
+                    armyUnitId={offer.armyUnit.id}
+                    onOpenList={onOpenList}
+                    onClose={() => setIsAddingToList(false)}
+                />
+            )}
+        </ScreenFooter>
+    );
+}
