@@ -112,6 +112,7 @@ fn compile_content(
     })
 }
 
+/// Every snapshot, the sample included, has exactly the seasons in `data/seasons`.
 fn list_season_ids() -> Vec<String> {
     let seasons = crate::sample::build_sample_snapshot().seasons;
     seasons.into_iter().map(|season| season.id).collect()

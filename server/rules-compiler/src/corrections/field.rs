@@ -51,6 +51,43 @@ impl WarscrollFieldChange {
     }
 }
 
+#[derive(Debug, Deserialize)]
+pub struct ArmyFieldChange {
+    pub army: String,
+    #[serde(flatten)]
+    change: FieldChange,
+}
+
+impl ArmyFieldChange {
+    pub fn apply(&self, army: &mut Army) -> Outcome {
+        self.change.apply(army, &self.army)
+    }
+}
+
+/// Identifies the option by id, because its name is not unique within a faction.
+#[derive(Debug, Deserialize)]
+#[serde(rename_all = "camelCase")]
+pub struct OptionFieldChange {
+    option_id: String,
+    #[serde(flatten)]
+    change: FieldChange,
+}
+
+impl OptionFieldChange {
+    pub fn apply(&self, content: &mut SourceContent) -> Outcome {
+        let name = format!("option {}", self.option_id);
+        let options = content
+            .factions
+            .iter_mut()
+            .flat_map(|faction| &mut faction.options);
+        let option = options
+            .chain(&mut content.shared_options)
+            .find(|option| option.id == self.option_id)
+            .ok_or_else(|| format!("the source has no {name}"))?;
+        self.change.apply(option, &name)
+    }
+}
+
 /// Values are written as in the snapshot's JSON. An omitted field is `null`.
 #[derive(Debug, Deserialize)]
 struct FieldChange {
@@ -89,42 +126,6 @@ impl FieldChange {
             return Err(format!("setting {field} does not change {name}"));
         }
         *target = corrected;
-        Ok(())
-    }
-}
-
-/// Identifies the option by id, because its name is not unique within a faction.
-#[derive(Debug, Deserialize)]
-#[serde(rename_all = "camelCase", deny_unknown_fields)]
-pub struct OptionPointsChange {
-    option_id: String,
-    season_id: String,
-    replaces: u32,
-    value: u32,
-}
-
-impl OptionPointsChange {
-    pub fn apply(&self, content: &mut SourceContent) -> Outcome {
-        let Self {
-            option_id,
-            season_id,
-            replaces,
-            value,
-        } = self;
-        let points = content
-            .factions
-            .iter_mut()
-            .flat_map(|faction| &mut faction.options)
-            .chain(&mut content.shared_options)
-            .find(|option| &option.id == option_id)
-            .and_then(|option| option.points_by_season_id.get_mut(season_id))
-            .ok_or_else(|| format!("the source has no option {option_id} in {season_id}"))?;
-        if points != replaces {
-            return Err(format!(
-                "option {option_id} costs {points} in {season_id}, not {replaces}"
-            ));
-        }
-        *points = *value;
         Ok(())
     }
 }

@@ -9,7 +9,7 @@ use itertools::Itertools;
 use serde::Deserialize;
 
 use self::allowance::{AllowanceChange, align_variants};
-use self::field::{OptionPointsChange, UnitFieldChange, WarscrollFieldChange};
+use self::field::{ArmyFieldChange, OptionFieldChange, UnitFieldChange, WarscrollFieldChange};
 use self::inheritance::inherit_regiment_options;
 use self::ratio::{RatioChange, index_keywords};
 use crate::snapshot::Army;
@@ -30,10 +30,11 @@ pub struct Correction {
 #[serde(tag = "kind", rename_all = "camelCase")]
 enum Change {
     RegimentOption(AllowanceChange),
+    ArmyField(ArmyFieldChange),
     UnitField(UnitFieldChange),
     WarscrollField(WarscrollFieldChange),
     Ratios(RatioChange),
-    OptionPoints(OptionPointsChange),
+    OptionField(OptionFieldChange),
 }
 
 /// Returns the corrections in `data/corrections`, in the order in which they apply.
@@ -83,9 +84,10 @@ impl Change {
     fn army_name(&self) -> Option<&String> {
         match self {
             Change::RegimentOption(change) => Some(&change.army),
+            Change::ArmyField(change) => Some(&change.army),
             Change::UnitField(change) => Some(&change.army),
             Change::Ratios(change) => Some(&change.army),
-            Change::WarscrollField(_) | Change::OptionPoints(_) => None,
+            Change::WarscrollField(_) | Change::OptionField(_) => None,
         }
     }
 
@@ -97,12 +99,15 @@ impl Change {
             Change::UnitField(change) => {
                 update_armies(content, &change.army, |army| change.apply(army))
             }
+            Change::ArmyField(change) => {
+                update_armies(content, &change.army, |army| change.apply(army))
+            }
             Change::Ratios(change) => {
                 let keywords = index_keywords(content);
                 update_armies(content, &change.army, |army| change.apply(army, &keywords))
             }
             Change::WarscrollField(change) => change.apply(content),
-            Change::OptionPoints(change) => change.apply(content),
+            Change::OptionField(change) => change.apply(content),
         }
     }
 }

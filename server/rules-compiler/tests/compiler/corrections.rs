@@ -117,7 +117,7 @@ fn replaces_a_nested_warscroll_field() {
 #[test]
 fn replaces_the_points_of_an_option_in_one_season() {
     let (faction, _) = compile_corrected(&[json!({
-        "kind": "optionPoints", "optionId": "Old Songs", "seasonId": "2025-26",
+        "kind": "optionField", "optionId": "Old Songs", "field": "pointsBySeasonId/2025-26",
         "replaces": 20, "value": 0,
     })]);
 
@@ -139,6 +139,16 @@ fn adds_a_member_to_the_limit_of_another() {
         list_limits(&faction.armies[0], "Captain"),
         [(1, vec!["Newt", "Toad"])]
     );
+}
+
+#[test]
+fn adds_a_key_to_an_army_field() {
+    let (faction, _) = compile_corrected(&[json!({
+        "kind": "armyField", "army": FACTION, "field": "enhancementLimits/Charms",
+        "replaces": null, "value": 2,
+    })]);
+
+    assert_eq!(faction.armies[0].enhancement_limits["Charms"], 2);
 }
 
 #[test]
