@@ -119,7 +119,7 @@ function chooseRandomOptions(resolvedList, {pickRandom}) {
     for (let cardCount = 0; cardCount < season.battleTacticCardCount; cardCount++) {
         const chosenIds = list.battleTacticCardIds;
         const card = pickRandom(season.battleTacticCards.filter(({id}) => !chosenIds.includes(id)));
-        list = card ? toggleBattleTacticCard(list, card.id) : list;
+        list = toggleBattleTacticCard(list, card.id);
     }
     return list;
 }

@@ -63,3 +63,16 @@ export function describeValidity(violationCodes) {
     const soleLabel = violationCodes.length === 1 && SOLE_VIOLATION_LABELS[violationCodes[0]];
     return soleLabel || formatCount(violationCodes.length, 'problem');
 }
+
+/**
+ * Returns a regiment's remaining room, such as "1 of 3 slots free".
+ *
+ * @param {import('./resolveList.js').ResolvedRegiment} regiment
+ * @returns {string}
+ */
+export function describeFreeSlots({freeSlotCount, slotCount}) {
+    if (freeSlotCount < 0) {
+        return `${formatCount(-freeSlotCount, 'unit')} too many`;
+    }
+    return freeSlotCount === 0 ? 'No slots free' : `${freeSlotCount} of ${slotCount} slots free`;
+}

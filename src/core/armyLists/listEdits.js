@@ -1,5 +1,6 @@
 import omit from 'lodash/omit.js';
 import truncate from 'lodash/truncate.js';
+import xor from 'lodash/xor.js';
 import {getCurrentSeason} from '../rules/snapshot.js';
 import {findArmyUnit} from './resolveUnits.js';
 
@@ -128,17 +129,27 @@ export function setOption(list, kind, optionId) {
  *
  * @param {ArmyList} list
  * @param {string} cardId
- * @param {number} [maxCardCount] Adding beyond it replaces the earliest choice.
  * @returns {ArmyList}
  */
-export function toggleBattleTacticCard(list, cardId, maxCardCount = Infinity) {
-    const cardIds = list.battleTacticCardIds;
-    return {
-        ...list,
-        battleTacticCardIds: cardIds.includes(cardId)
-            ? cardIds.filter((id) => id !== cardId)
-            : [...cardIds, cardId].slice(-maxCardCount),
-    };
+export function toggleBattleTacticCard(list, cardId) {
+    return {...list, battleTacticCardIds: xor(list.battleTacticCardIds, [cardId])};
+}
+
+/**
+ * Toggles a card as the editor does: an added card replaces those of other seasons, and the earliest choice when the
+ * list has its full count.
+ *
+ * @param {ArmyList} list
+ * @param {string} cardId
+ * @param {import('../ports/apiSchema').Season} season
+ * @returns {ArmyList}
+ */
+export function chooseBattleTacticCard(list, cardId, season) {
+    if (list.battleTacticCardIds.includes(cardId)) {
+        return toggleBattleTacticCard(list, cardId);
+    }
+    const keptIds = list.battleTacticCardIds.filter((id) => season.battleTacticCards.some((card) => card.id === id));
+    return {...list, battleTacticCardIds: [...keptIds, cardId].slice(-season.battleTacticCardCount)};
 }
 
 /**

@@ -1,6 +1,7 @@
-import {formatCount, joinDetails} from '../text/index.js';
+import {joinDetails} from '../text/index.js';
+import {describeFreeSlots} from './labels.js';
 import {explainPlacementObjection} from './objections.js';
-import {getNextAuxiliarySurcharge} from './pricing.js';
+import {describeAuxiliaryCost} from './pricing.js';
 
 /** @typedef {import('./resolveList.js').ResolvedList} ResolvedList */
 /** @typedef {import('./unitEdits.js').Placement} Placement */
@@ -13,20 +14,29 @@ import {getNextAuxiliarySurcharge} from './pricing.js';
  * @returns {{placement: Placement, name: string, detail: string, objection: string | null}[]}
  */
 export function listMoveChoices(resolvedList, unit) {
-    const surcharge = getNextAuxiliarySurcharge(resolvedList);
     const choices = resolvedList.regiments
         .filter(({id}) => id !== unit.regimentId)
-        .map(({id, name, leader, freeSlotCount}) => ({
-            placement: {role: 'member', regimentId: id},
-            name: `Join ${leader.name}`,
-            detail: joinDetails([name, `${formatCount(Math.max(0, freeSlotCount), 'slot')} free`]),
+        .map((regiment) => ({
+            placement: {role: 'member', regimentId: regiment.id},
+            name: `Join ${regiment.leader.name}`,
+            detail: joinDetails([regiment.name, describeFreeSlots(regiment)]),
         }));
     if (unit.role !== 'leader' && unit.armyUnit?.regimentOptions) {
         choices.push({placement: {role: 'leader'}, name: 'Lead a new regiment', detail: '+1 drop'});
     }
     if (unit.role !== 'auxiliary') {
-        const detail = surcharge > 0 ? `+1 drop, +${surcharge} pts` : '+1 drop';
-        choices.push({placement: {role: 'auxiliary'}, name: 'Become an auxiliary', detail});
+        choices.push({
+            placement: {role: 'auxiliary'},
+            name: 'Become an auxiliary',
+            detail: describeAuxiliaryCost(resolvedList),
+        });
+    }
+    if (unit.role !== 'unassigned') {
+        choices.push({
+            placement: {role: 'unassigned'},
+            name: 'Decide later',
+            detail: 'Stays in the list, without a regiment',
+        });
     }
     return choices.map((choice) => ({
         ...choice,

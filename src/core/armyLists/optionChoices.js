@@ -38,6 +38,17 @@ export function listOptionChoices(resolvedList, kind) {
 }
 
 /**
+ * Returns the `ARMY_OPTION_KINDS` of which a list can choose an option, and `battleTacticCard` if its season has cards.
+ *
+ * @param {ResolvedList} resolvedList Its army must exist.
+ * @returns {string[]}
+ */
+export function listOfferedKinds(resolvedList) {
+    const kinds = ARMY_OPTION_KINDS.filter((kind) => listOptionChoices(resolvedList, kind).length > 0);
+    return resolvedList.season.battleTacticCardCount > 0 ? [...kinds, 'battleTacticCard'] : kinds;
+}
+
+/**
  * Returns the enhancements that a unit can take, by kind.
  *
  * @param {ResolvedList} resolvedList
@@ -81,6 +92,24 @@ export function listWeaponChoices({warscroll, size, weaponOptionCounts}) {
     });
 }
 
+function listEligibleRegiments(resolvedList) {
+    const {list, army, factionRules} = resolvedList;
+    const regiments = army ? [...factionRules.regimentsOfRenownById.values()] : [];
+    return regiments.filter(
+        (regiment) => (list.allowLegends || !regiment.isLegends) && !explainUnavailableRegiment(regiment, resolvedList),
+    );
+}
+
+/**
+ * Tests whether a list has no Regiment of Renown and is eligible for one.
+ *
+ * @param {ResolvedList} resolvedList
+ * @returns {boolean}
+ */
+export function canHireRegimentOfRenown(resolvedList) {
+    return resolvedList.regimentsOfRenown.length === 0 && listEligibleRegiments(resolvedList).length > 0;
+}
+
 /**
  * Returns the Regiments of Renown that a list can hire, by name. `duplicate` is a unique member that the list has.
  *
@@ -88,15 +117,10 @@ export function listWeaponChoices({warscroll, size, weaponOptionCounts}) {
  * @returns {(import('./resolveUnits.js').ResolvedRegimentOfRenown & {duplicate?: ResolvedUnit})[]}
  */
 export function listRegimentOfRenownChoices(resolvedList) {
-    const {list, army, factionRules, fieldedUnits} = resolvedList;
-    const regiments = army ? [...factionRules.regimentsOfRenownById.values()] : [];
-    return sortBy(regiments, 'name')
-        .filter(
-            (regiment) =>
-                (list.allowLegends || !regiment.isLegends) && !explainUnavailableRegiment(regiment, resolvedList),
-        )
-        .map(({id}) => resolveRegimentOfRenown({id, memberCounts: {}}, resolvedList))
-        .map((choice) => ({...choice, duplicate: choice.units.find((unit) => findUniqueCopy(unit, fieldedUnits))}));
+    return sortBy(listEligibleRegiments(resolvedList), 'name').map(({id}) => {
+        const choice = resolveRegimentOfRenown({id, memberCounts: {}}, resolvedList);
+        return {...choice, duplicate: choice.units.find((unit) => findUniqueCopy(unit, resolvedList.fieldedUnits))};
+    });
 }
 
 /**

@@ -64,3 +64,14 @@ export function itemizePoints(resolvedList) {
 export function getNextAuxiliarySurcharge({auxiliaries, auxiliarySurcharge, season}) {
     return season ? calculateAuxiliarySurcharge(auxiliaries.length + 1, season) - auxiliarySurcharge : 0;
 }
+
+/**
+ * Returns what one more auxiliary unit costs beyond its own points, such as "+1 drop, +20 pts".
+ *
+ * @param {import('./resolveList.js').ResolvedList} resolvedList
+ * @returns {string}
+ */
+export function describeAuxiliaryCost(resolvedList) {
+    const surcharge = getNextAuxiliarySurcharge(resolvedList);
+    return surcharge > 0 ? `+1 drop, +${surcharge} pts` : '+1 drop';
+}

@@ -18,6 +18,7 @@ import {getUnitKeywords} from './resolveUnits.js';
  * @property {number} excessPoints How far over its limit the list would be, or 0.
  * @property {number} copyCount Copies that the list has.
  * @property {string | null} objection The rule that adding it would break. The player can add it regardless.
+ * @property {string | null} refusal The result of `explainRefusal`.
  */
 
 /**
@@ -74,6 +75,7 @@ export function listUnitChoices(resolvedList, placement) {
             copyCount: units.filter((unit) => unit.armyUnit === armyUnit).length,
             objection:
                 explainArmyObjection(armyUnit, context) ?? explainPlacementObjection(armyUnit, placement, context),
+            refusal: explainRefusal(armyUnit, context),
         };
     });
 }

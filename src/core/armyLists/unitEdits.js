@@ -1,5 +1,6 @@
 import mapValues from 'lodash/mapValues.js';
 import pickBy from 'lodash/pickBy.js';
+import without from 'lodash/without.js';
 import {findMissingCompanionIds, findUniqueCopy} from './composition.js';
 import {resolveList} from './resolveList.js';
 
@@ -72,12 +73,12 @@ export function addUnit(list, armyUnit, fields, environment) {
  */
 export function addUnitWithCompanions(list, armyUnit, placement, factionRules, environment) {
     const {army, units, fieldedUnits} = resolveList(list, factionRules);
-    if (findUniqueCopy(armyUnit, fieldedUnits)) {
-        return list;
-    }
     const {role, regimentId} = completePlacement(placement, environment);
     const groupUnits = units.filter((unit) => unit.regimentId === regimentId);
     const replacedLeader = role === 'leader' ? groupUnits.find((unit) => unit.role === 'leader') : undefined;
+    if (findUniqueCopy(armyUnit, without(fieldedUnits, replacedLeader))) {
+        return list;
+    }
     const companionPlacement = {role: role === 'leader' ? 'member' : role, regimentId};
 
     let result = addUnit(

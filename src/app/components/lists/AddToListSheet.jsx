@@ -8,8 +8,9 @@ import {
     resolveList,
 } from 'core/armyLists';
 import {showToast} from 'app/components';
-import {useFactionRules, useHaptics, useRecordActions, useServices} from 'app/hooks';
+import {useFactionRules, useRecordActions, useServices} from 'app/hooks';
 import {ListPickerSheet} from './ListPickerSheet';
+import {useRefusalToast} from './useRefusalToast';
 
 /**
  * Adds a unit, unassigned, to one of its faction's lists or to a new list.
@@ -25,7 +26,7 @@ import {ListPickerSheet} from './ListPickerSheet';
 export function AddToListSheet({factionId, warscrollId, armyId, armyUnitId, onOpenList, onClose}) {
     const {environment} = useServices();
     const {createRecord, editRecord} = useRecordActions();
-    const triggerHaptic = useHaptics();
+    const showRefusal = useRefusalToast();
     const {data: factionRules} = useFactionRules(factionId);
     const warscroll = factionRules?.warscrollsById.get(warscrollId);
     if (!warscroll) {
@@ -40,8 +41,7 @@ export function AddToListSheet({factionId, warscrollId, armyId, armyUnitId, onOp
             ? explainRefusal(armyUnit, resolvedList)
             : `${list.armyName} can’t field ${warscroll.name}`;
         if (refusal) {
-            triggerHaptic('warning');
-            showToast(refusal);
+            showRefusal(refusal);
             return null;
         }
         return applyListEdit(list, factionRules, (current) =>

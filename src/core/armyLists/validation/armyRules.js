@@ -34,7 +34,7 @@ function checkRegimentOfRenownCount({regimentsOfRenown}) {
             subjectId: id,
             title: `${name} can’t join ${regimentsOfRenown[0].name}`,
             detail: 'An army can hire one Regiment of Renown.',
-            fix: {kind: 'removeChoice', label: 'Remove', choice: {id, kind, name}},
+            fix: {kind: 'removeChoice', label: 'Remove', choice: {id, kind}, removedName: name},
         }),
     );
 }

@@ -99,7 +99,7 @@ function checkUnitSeasons({units, season}) {
 }
 
 function createChoiceViolation(code, {id, kind, name}, detail) {
-    const fix = {kind: 'removeChoice', label: 'Remove', choice: {id, kind, name}};
+    const fix = {kind: 'removeChoice', label: 'Remove', choice: {id, kind}, removedName: name};
     return createViolation(code, {
         subjectId: id,
         title: `${OPTION_KIND_LABELS[kind]} not available: ${name}`,

@@ -56,7 +56,13 @@ function checkEnhancements(resolvedList) {
                     units: [unit],
                     title: `${unit.name} can’t take ${name}`,
                     detail: reason,
-                    fix: {kind: 'removeEnhancement', label: 'Remove', unitId: unit.id, enhancementId: id},
+                    fix: {
+                        kind: 'removeEnhancement',
+                        label: 'Remove',
+                        unitId: unit.id,
+                        enhancementId: id,
+                        removedName: name,
+                    },
                 }),
             );
         } else {

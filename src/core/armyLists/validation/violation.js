@@ -8,9 +8,9 @@ import {formatCount, joinNames} from '../../text/index.js';
  *     | {kind: 'showPoints' | 'editSettings' | 'arrange' | 'chooseGeneral' | 'allowLegends'}
  *     | {kind: 'editUnit' | 'moveUnit' | 'setGeneral', unitId: string}
  *     | {kind: 'setUnitSize', unitId: string, size: number}
- *     | {kind: 'removeUnits', unitIds: string[]}
- *     | {kind: 'removeEnhancement', unitId: string, enhancementId: string}
- *     | {kind: 'removeChoice', choice: {id: string, kind: string, name: string}}
+ *     | {kind: 'removeUnits', unitIds: string[], removedName: string}
+ *     | {kind: 'removeEnhancement', unitId: string, enhancementId: string, removedName: string}
+ *     | {kind: 'removeChoice', choice: {id: string, kind: string}, removedName: string}
  *     | {kind: 'chooseOptions', optionKinds: string[]}
  *     | {kind: 'editRegimentOfRenown', regimentId: string}
  *     | {kind: 'pickUnit', placement: import('../unitEdits.js').Placement, armyUnitIds?: string[]}
@@ -49,7 +49,7 @@ export function createViolation(code, {title, detail, fix, units = [], subjectId
  * @returns {Fix}
  */
 export function createRemovalFix(units) {
-    return {kind: 'removeUnits', label: 'Remove', unitIds: units.map(({id}) => id)};
+    return {kind: 'removeUnits', label: 'Remove', unitIds: units.map(({id}) => id), removedName: summarizeNames(units)};
 }
 
 /**

@@ -1,0 +1,47 @@
+import {useState} from 'react';
+import {changeArmy, resolveList} from 'core/armyLists';
+import {formatCount} from 'core/text';
+import {BottomSheet, Button, Notice} from 'app/components';
+import {useFactionRules} from 'app/hooks';
+import {ArmyFields} from '../../ArmyFields';
+
+/**
+ * Moves a list to another faction or army, and says beforehand how many units cannot follow.
+ *
+ * @param {import('../useListEditor').EditorProps} props
+ */
+export function ChangeArmySheet({resolvedList: {list}, editor}) {
+    const [selection, setSelection] = useState({factionId: list.factionId, armyId: list.armyId});
+    const {data: nextFactionRules, isError} = useFactionRules(selection.factionId);
+
+    const isChanged = selection.factionId !== list.factionId || selection.armyId !== list.armyId;
+    const moveList = (latestList) => changeArmy(latestList, selection.armyId, nextFactionRules);
+    const preview = isChanged && nextFactionRules ? resolveList(moveList(list), nextFactionRules) : null;
+    const foreignUnitCount = preview?.units.filter(({armyUnit}) => !armyUnit).length ?? 0;
+
+    function saveArmy() {
+        editor.closeSheet();
+        editor.editList(moveList, {undoMessage: `Changed to ${preview.army.name}`, nextFactionRules});
+    }
+
+    return (
+        <BottomSheet
+            title="Change army"
+            onClose={editor.closeSheet}
+            footer={<Button label="Change army" flex={1} isDisabled={!preview} onPress={saveArmy} />}>
+            <ArmyFields
+                selection={selection}
+                onChange={setSelection}
+                recentFactionIds={[list.factionId]}
+                error={isError ? 'This faction’s rules couldn’t be read' : null}
+            />
+            {foreignUnitCount > 0 && (
+                <Notice
+                    tone="warning"
+                    title={`${formatCount(foreignUnitCount, 'unit')} can’t join ${preview.army.name}`}
+                    detail="Nothing is deleted. Whatever doesn’t fit is marked until you remove it or change back."
+                />
+            )}
+        </BottomSheet>
+    );
+}
