@@ -76,8 +76,8 @@ test('more without an account', async ({page, launchApp}) => {
     await captureScreen(page, 'licence-text');
 });
 
-test('more with an account', async ({page, context, launchApp}) => {
-    const email = createTestEmail();
+test('more with an account', async ({page, context, launchApp}, {project}) => {
+    const email = project.name === 'dark' ? 'general@example.com' : createTestEmail();
     await launchApp();
     await signInDevice(page, email);
     await tapControl(page, 'More', 'tab');

@@ -64,11 +64,11 @@ export function CheckEmailScreen({linkRequest, onSkip, onBack}) {
                     title="Check your email"
                     message={
                         <>
-                            On this phone, open the link we sent to{' '}
+                            On this phone, open the link we sent to{'\n'}
                             <Span color="textPrimary" font="semiBold">
                                 {linkRequest.email}
                             </Span>
-                            {linkRequest.purpose === 'password' && ' to choose a new password.'}
+                            {linkRequest.purpose === 'password' && '\nto choose a new password.'}
                         </>
                     }>
                     <Button label="Open mail app" onPress={openMailApp} />

@@ -38,7 +38,7 @@ function SyncSection() {
                     iconColor={isOffline ? 'textTertiary' : 'accent'}
                     title="Sync now"
                     titleColor={isOffline ? 'textTertiary' : 'accent'}
-                    detail="Changes also sync by themselves whenever you’re online."
+                    detail="Changes also sync by themselves."
                     disabled={isOffline}
                     onPress={sync.syncNow}
                 />

@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     row: {minHeight: 76},
     mark: {width: 40, alignItems: 'center'},
     rod: {width: 44},
-    button: {minWidth: 96, marginRight: SPACING.gap},
+    button: {minWidth: 108, marginRight: SPACING.gap},
 });

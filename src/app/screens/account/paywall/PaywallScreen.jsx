@@ -36,14 +36,28 @@ const NOTICES_BY_OUTCOME = {
     nothingToRestore: {title: 'No subscription to restore', detail: 'This store account has no active subscription.'},
 };
 
+function FreeFeatures() {
+    return (
+        <Row gap={SPACING.card} style={styles.freeFeatures}>
+            <Icon source={BookOpen} color="success" />
+            <Text variant="caption" color="textSecondary" style={styles.freeText}>
+                <Span color="textPrimary" font="semiBold">
+                    Always free:
+                </Span>{' '}
+                every rule and warscroll, the list builder, the game tracker and the calculator.
+            </Text>
+        </Row>
+    );
+}
+
 function Price({product, isLoading}) {
     return (
         <View style={styles.price}>
             {product ? (
-                <Text variant="display" align="center">
-                    {product.price}
-                    <Text color="textSecondary">{` a ${product.period}`}</Text>
-                </Text>
+                <Row gap={6} style={styles.amount}>
+                    <Text variant="display">{product.price}</Text>
+                    <Text color="textSecondary">{`a ${product.period}`}</Text>
+                </Row>
             ) : (
                 <Text color="textSecondary" align="center">
                     {isLoading ? 'Asking the store for the price…' : 'The price isn’t available yet'}
@@ -70,10 +84,9 @@ function RenewalTerms({product}) {
     );
 }
 
-function Offer() {
-    const {product, outcome, activity, startPurchase, startRestore, retryRequest} = usePaywall();
+function Offer({paywall, notice}) {
+    const {product, outcome, activity, startPurchase, startRestore, retryRequest} = paywall;
     const {isPremium} = usePremium();
-    const notice = NOTICES_BY_OUTCOME[outcome];
     const primaryAction =
         outcome === 'failed'
             ? {label: 'Try again', icon: RotateCcw, onPress: retryRequest}
@@ -111,6 +124,8 @@ function Offer() {
  */
 export function PaywallScreen({onClose}) {
     const insets = useSafeAreaInsets();
+    const paywall = usePaywall();
+    const notice = NOTICES_BY_OUTCOME[paywall.outcome];
 
     return (
         <Screen>
@@ -119,17 +134,9 @@ export function PaywallScreen({onClose}) {
             </View>
             <ScreenContent style={{marginTop: insets.top}} contentContainerStyle={styles.content}>
                 <PremiumOverview />
-                <Row gap={SPACING.card} style={styles.freeFeatures}>
-                    <Icon source={BookOpen} color="success" />
-                    <Text variant="caption" color="textSecondary" style={styles.freeText}>
-                        <Span color="textPrimary" font="semiBold">
-                            Always free:
-                        </Span>{' '}
-                        every rule and warscroll, the list builder, the game tracker and the calculator.
-                    </Text>
-                </Row>
+                {!notice && <FreeFeatures />}
             </ScreenContent>
-            <Offer />
+            <Offer paywall={paywall} notice={notice} />
         </Screen>
     );
 }
@@ -141,5 +148,6 @@ const styles = StyleSheet.create({
     freeText: {flex: 1},
     offer: {paddingTop: SPACING.gap, paddingHorizontal: SPACING.screen},
     price: {minHeight: 60, justifyContent: 'center'},
+    amount: {alignItems: 'baseline', justifyContent: 'center', flexWrap: 'wrap'},
     link: {textDecorationLine: 'underline'},
 });
