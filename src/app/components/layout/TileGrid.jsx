@@ -37,27 +37,37 @@ export function TileGrid({columnCount, children}) {
  * @param {() => void} props.onPress
  * @param {React.ReactNode} props.children
  * @param {boolean} [props.isSelected]
+ * @param {boolean} [props.isProminent] Gives the label a stronger type, for tiles that are a screen's main content.
+ * @param {string} [props.detail] A status under the label.
  * @param {string} [props.accessibilityLabel]
  */
-export function Tile({label, onPress, children, isSelected, accessibilityLabel = label}) {
+export function Tile({label, onPress, children, isSelected, isProminent = false, detail, accessibilityLabel = label}) {
     const styles = useStyles();
+    const labelColor = isProminent ? 'textPrimary' : 'textSecondary';
 
     return (
         <Touchable
             role={isSelected === undefined ? 'button' : 'radio'}
             aria-checked={isSelected}
             aria-label={accessibilityLabel}
+            accessibilityHint={detail}
             onPress={() => onPress()}
             style={[styles.tile, isSelected && styles.selected]}>
             {children}
-            <Text
-                variant="caption"
-                color={isSelected ? 'accent' : 'textSecondary'}
-                align="center"
-                numberOfLines={2}
-                style={styles.label}>
-                {label}
-            </Text>
+            <View style={[styles.texts, isProminent && styles.prominentTexts]}>
+                <Text
+                    variant={isProminent ? 'label' : 'caption'}
+                    color={isSelected ? 'accent' : labelColor}
+                    align="center"
+                    numberOfLines={2}>
+                    {label}
+                </Text>
+                {detail ? (
+                    <Text variant="micro" color="textTertiary" align="center">
+                        {detail}
+                    </Text>
+                ) : null}
+            </View>
         </Touchable>
     );
 }
@@ -79,5 +89,6 @@ const useStyles = createThemedStyles((colors) => ({
         backgroundColor: colors.surface,
     },
     selected: {borderColor: colors.accent, backgroundColor: colors.accentSubtle},
-    label: {maxWidth: '100%'},
+    texts: {flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center'},
+    prominentTexts: {paddingHorizontal: 6},
 }));
