@@ -1,7 +1,15 @@
 export * from './analysis.js';
 export {getEffectiveProfile, isWeaponComplete, listMissingCharacteristics} from './attack.js';
 export {calculateDamage} from './calculateDamage.js';
-export {canTakeSide, countModelsLeft, createUnitReference, resolveUnit} from './combatants.js';
+export {
+    canTakeSide,
+    createCombatants,
+    createUnitReference,
+    formatCombatantName,
+    getHealthLeft,
+    removeIdenticalCombatants,
+    resolveUnit,
+} from './combatants.js';
 export {formatDice, modifyDice, parseDice} from './dice.js';
 export * from './formatting.js';
 export {findDiceError, INPUT_RANGES, MAX_ATTACK_COUNT, MAX_MANUAL_WEAPON_COUNT, MAX_MODIFIER} from './limits.js';

@@ -21,7 +21,10 @@ import {DEFAULT_ATTACKER_MODIFIERS, DEFAULT_TARGET_MODIFIERS} from './modifiers.
  * @property {Array<Matchup | null>} matchups In the order of the grid's targets; null when there is no result.
  */
 
-/** @typedef {{targets: Combatant[], rows: MatchupRow[]}} MatchupGrid */
+/** @typedef {{targets: Combatant[], rows: MatchupRow[], isTruncated: boolean}} MatchupGrid */
+
+/** The most rows and columns of a grid. */
+export const MAX_GRID_SIZE = 30;
 
 function createAttacker(combatant, {isRanged = false, hasCharged = false}) {
     return {
@@ -75,17 +78,18 @@ export function calculateMatchup(attacker, target, options = {}) {
  * @returns {MatchupGrid}
  */
 export function calculateMatchupGrid(attackers, defenders, options = {}) {
-    const targets = defenders.filter(canBeAttacked);
+    const allTargets = defenders.filter(canBeAttacked);
+    const targets = allTargets.slice(0, MAX_GRID_SIZE);
     const targetSides = targets.map(createTarget);
-    const rows = attackers
+    const armedAttackers = attackers
         .map((attacker) => ({attacker, side: createAttacker(attacker, options)}))
-        .filter(({side}) => side.weapons.length > 0)
-        .map(({attacker, side}) => ({
-            attacker,
-            isPartial: !side.weapons.every(isWeaponComplete),
-            matchups: targetSides.map((targetSide) => resolveMatchup(side, targetSide)),
-        }));
-    return {targets, rows};
+        .filter(({side}) => side.weapons.length > 0 && targets.length > 0);
+    const rows = armedAttackers.slice(0, MAX_GRID_SIZE).map(({attacker, side}) => ({
+        attacker,
+        isPartial: !side.weapons.every(isWeaponComplete),
+        matchups: targetSides.map((targetSide) => resolveMatchup(side, targetSide)),
+    }));
+    return {targets, rows, isTruncated: Math.max(allTargets.length, armedAttackers.length) > MAX_GRID_SIZE};
 }
 
 /**

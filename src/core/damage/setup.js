@@ -142,6 +142,21 @@ export function replaceAttacker(setup, attacker) {
 }
 
 /**
+ * Changes some modifiers of the selected attacker or of the target.
+ *
+ * @param {CalculatorSetup} setup
+ * @param {'attacker' | 'target'} sideName
+ * @param {Partial<AttackerSetup['modifiers'] | TargetSetup['modifiers']>} changes
+ * @returns {CalculatorSetup}
+ */
+export function changeModifiers(setup, sideName, changes) {
+    const applyChanges = (side) => ({...side, modifiers: {...side.modifiers, ...changes}});
+    return sideName === 'attacker'
+        ? replaceAttacker(setup, applyChanges(setup.attackers[setup.attackerIndex]))
+        : {...setup, target: applyChanges(setup.target)};
+}
+
+/**
  * Adds a copy of the only attacker, and selects it.
  *
  * @param {CalculatorSetup} setup

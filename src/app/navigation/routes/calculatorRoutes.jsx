@@ -1,14 +1,33 @@
-import {RulesBanner, Screen, ScreenContent, TabHeader} from 'app/components';
+import {useCallback, useState} from 'react';
+import {createSetup, DEFAULT_SETUP} from 'core/damage';
+import {usePreference} from 'app/hooks';
+import {CalculatorScreen} from 'app/screens/calculator/CalculatorScreen';
+import {ListMatchupsScreen} from 'app/screens/calculator/matchups/ListMatchupsScreen';
+import {HOME_TAB, openTab} from '../tabs';
 
-function CalculatorRoute() {
+/** A change of tab unmounts this route, so a preference holds its inputs. */
+function CalculatorRoute({navigation}) {
+    const [setup, setSetup] = usePreference('calculatorSetup', DEFAULT_SETUP);
     return (
-        <Screen>
-            <TabHeader title="Calculator" />
-            <ScreenContent>
-                <RulesBanner />
-            </ScreenContent>
-        </Screen>
+        <CalculatorScreen setup={setup} onChange={setSetup} onOpenMatchups={() => navigation.navigate('Matchups')} />
     );
 }
 
-export const CALCULATOR_ROUTES = {Calculator: CalculatorRoute};
+function DamageOddsRoute({route, navigation}) {
+    const [setup, setSetup] = useState(() => createSetup(route.params));
+    return <CalculatorScreen setup={setup} onChange={setSetup} onBack={navigation.goBack} />;
+}
+
+function MatchupsRoute({route, navigation}) {
+    const openOdds = useCallback((request) => navigation.navigate('DamageOdds', request), [navigation]);
+    return (
+        <ListMatchupsScreen
+            listId={route.params?.listId}
+            onOpenOdds={openOdds}
+            onOpenLists={() => openTab(navigation, HOME_TAB)}
+            onBack={navigation.goBack}
+        />
+    );
+}
+
+export const CALCULATOR_ROUTES = {Calculator: CalculatorRoute, DamageOdds: DamageOddsRoute, Matchups: MatchupsRoute};

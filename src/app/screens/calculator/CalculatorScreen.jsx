@@ -1,0 +1,148 @@
+import {useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Grid from 'lucide-react-native/icons/grid-3x3';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Scale from 'lucide-react-native/icons/scale';
+import {DEFAULT_SETUP, replaceAttacker, startComparison, swapUnits} from 'core/damage';
+import {Card, CardItem, IconButton, Screen, ScreenContent, ScreenHeader, showToast, TabHeader} from 'app/components';
+import {SPACING} from 'app/theme';
+import {ATTACKER_LETTERS} from './attackerLabels';
+import {AttackerSection} from './inputs/AttackerSection';
+import {ModifierSection} from './inputs/ModifierSection';
+import {TargetSection} from './inputs/TargetSection';
+import {ComparisonSection} from './results/ComparisonSection';
+import {ResultBar} from './results/ResultBar';
+import {ResultCard} from './results/ResultCard';
+import {SaveTable} from './results/SaveTable';
+import {useCalculator} from './useCalculator';
+
+/** The scroll offset at which the result card's figures have left the screen. */
+const FIGURES_HEIGHT = 80;
+
+function CalculatorHeader({setup, canSwap, onChange, onBack}) {
+    function resetSetup() {
+        onChange(DEFAULT_SETUP);
+        showToast('Calculator reset', {actionLabel: 'Undo', onAction: () => onChange(setup)});
+    }
+
+    const actions = (
+        <>
+            {canSwap && (
+                <IconButton
+                    icon={ArrowUpDown}
+                    accessibilityLabel="Swap attacker and target"
+                    onPress={() => onChange(swapUnits(setup))}
+                />
+            )}
+            <IconButton icon={RotateCcw} accessibilityLabel="Reset calculator" onPress={resetSetup} />
+        </>
+    );
+    return onBack ? (
+        <ScreenHeader title="Calculator" onBack={onBack} actions={actions} />
+    ) : (
+        <TabHeader title="Calculator" actions={actions} />
+    );
+}
+
+/**
+ * The damage calculator: a tab, or with `onBack` a screen pushed above another.
+ *
+ * @param {object} props
+ * @param {import('core/damage/setup').CalculatorSetup} props.setup
+ * @param {(setup: import('core/damage/setup').CalculatorSetup) => void} props.onChange
+ * @param {() => void} [props.onBack]
+ * @param {() => void} [props.onOpenMatchups]
+ */
+export function CalculatorScreen({setup, onChange, onBack, onOpenMatchups}) {
+    const {attackers, target, results} = useCalculator(setup);
+    const [areFiguresHidden, setAreFiguresHidden] = useState(false);
+    const scrollRef = useRef(null);
+    const attackerSetup = setup.attackers[setup.attackerIndex];
+    const attacker = attackers[setup.attackerIndex];
+    const analysis = results.analyses[results.attackerIndex];
+    const isComparing = setup.attackers.length > 1;
+
+    function compareAttackers() {
+        onChange(startComparison(setup));
+        scrollRef.current.scrollTo({y: 0, animated: false});
+    }
+
+    return (
+        <Screen>
+            <CalculatorHeader
+                setup={setup}
+                canSwap={Boolean(attacker.unit && target.unit)}
+                onChange={onChange}
+                onBack={onBack}
+            />
+            <View style={styles.body}>
+                <ScreenContent
+                    ref={scrollRef}
+                    hasBottomInset={Boolean(onBack)}
+                    scrollEventThrottle={16}
+                    onScroll={({nativeEvent}) => setAreFiguresHidden(nativeEvent.contentOffset.y > FIGURES_HEIGHT)}>
+                    <ResultCard analysis={analysis} isLoading={results.isLoading} />
+                    {isComparing && (
+                        <ComparisonSection
+                            setup={setup}
+                            attackers={attackers}
+                            analyses={results.analyses}
+                            onChange={onChange}
+                        />
+                    )}
+                    <AttackerSection
+                        title={isComparing ? `Attacker ${ATTACKER_LETTERS[setup.attackerIndex]}` : 'Attacker'}
+                        setup={attackerSetup}
+                        attacker={attacker}
+                        targetSide={target.side}
+                        onChange={(nextAttacker) => onChange(replaceAttacker(setup, nextAttacker))}
+                    />
+                    <TargetSection
+                        setup={setup.target}
+                        target={target}
+                        attackingSide={attacker.side}
+                        onChange={(nextTarget) => onChange({...setup, target: nextTarget})}
+                    />
+                    <ModifierSection
+                        setup={setup}
+                        attackingSide={attacker.side}
+                        odds={analysis.odds}
+                        onChange={onChange}
+                    />
+                    <SaveTable analyses={results.analyses} targetSave={target.side?.profile.save} />
+                    {(!isComparing || onOpenMatchups) && (
+                        <Card style={styles.tools}>
+                            {!isComparing && (
+                                <CardItem
+                                    icon={Scale}
+                                    iconColor="accent"
+                                    title="Compare two attackers"
+                                    detail="Another unit, or other modifiers, against this target"
+                                    hasChevron
+                                    onPress={compareAttackers}
+                                />
+                            )}
+                            {onOpenMatchups && (
+                                <CardItem
+                                    icon={Grid}
+                                    iconColor="accent"
+                                    title="Matchups"
+                                    detail="Every unit of one list against every unit of another"
+                                    hasChevron
+                                    onPress={onOpenMatchups}
+                                />
+                            )}
+                        </Card>
+                    )}
+                </ScreenContent>
+                {areFiguresHidden && !results.isLoading && <ResultBar analysis={analysis} />}
+            </View>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    body: {flex: 1},
+    tools: {marginTop: SPACING.gap},
+});

@@ -1,0 +1,102 @@
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {LoadingState, Notice, Section, SegmentedControl} from 'app/components';
+import {SPACING} from 'app/theme';
+import {UnitPickerSheet} from '../unitPicker/UnitPickerSheet';
+
+const SOURCE_OPTIONS = [
+    {value: 'warscroll', label: 'Warscroll'},
+    {value: 'manual', label: 'Manual'},
+];
+
+function UnavailableUnit({rulesQuery, onChoose}) {
+    if (rulesQuery.isError) {
+        return (
+            <Notice
+                tone="danger"
+                title="This warscroll couldn’t be read"
+                actionLabel="Retry"
+                onAction={rulesQuery.refetch}
+            />
+        );
+    }
+    if (rulesQuery.isPending) {
+        return <LoadingState rowCount={2} />;
+    }
+    return (
+        <Notice
+            tone="warning"
+            title="This unit is no longer in the rules data"
+            actionLabel="Choose another"
+            onAction={onChoose}
+        />
+    );
+}
+
+/**
+ * The section of one side: its Warscroll or Manual control, the content for that source, and the unit picker.
+ *
+ * @param {object} props
+ * @param {string} props.title
+ * @param {'attacker' | 'target'} props.sideName
+ * @param {{source: 'warscroll' | 'manual', unit: import('core/damage/combatants').UnitReference | null}} props.setup
+ * @param {import('../useCalculator').LoadedSide<unknown>} props.loadedSide
+ * @param {(source: 'warscroll' | 'manual') => void} props.onChangeSource
+ * @param {(unit: import('core/damage/combatants').UnitReference) => void} props.onSelectUnit
+ * @param {(openPicker: () => void) => React.ReactNode} props.renderUnit
+ * @param {React.ReactNode} props.children The manual entry.
+ */
+export function SourceSection({
+    title,
+    sideName,
+    setup,
+    loadedSide,
+    onChangeSource,
+    onSelectUnit,
+    renderUnit,
+    children,
+}) {
+    const [isPicking, setIsPicking] = useState(false);
+    const openPicker = () => setIsPicking(true);
+
+    function renderContent() {
+        if (setup.source === 'manual') {
+            return children;
+        }
+        return loadedSide.unit ? (
+            renderUnit(openPicker)
+        ) : (
+            <UnavailableUnit rulesQuery={loadedSide.rulesQuery} onChoose={openPicker} />
+        );
+    }
+
+    return (
+        <Section
+            title={title}
+            trailing={
+                <SegmentedControl
+                    accessibilityLabel={`${title} source`}
+                    options={SOURCE_OPTIONS}
+                    value={setup.source}
+                    onChange={(source) =>
+                        source === 'warscroll' && !setup.unit ? openPicker() : onChangeSource(source)
+                    }
+                    style={styles.source}
+                />
+            }>
+            {renderContent()}
+            {isPicking && (
+                <UnitPickerSheet
+                    sideName={sideName}
+                    initialFactionId={loadedSide.unit?.factionId}
+                    onSelect={onSelectUnit}
+                    onClose={() => setIsPicking(false)}
+                />
+            )}
+        </Section>
+    );
+}
+
+const styles = StyleSheet.create({
+    source: {width: 180, marginVertical: SPACING.gap},
+});

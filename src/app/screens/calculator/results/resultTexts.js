@@ -1,0 +1,33 @@
+import {formatProbability, MAX_ATTACK_COUNT} from 'core/damage';
+
+/** What the player reads for each `AnalysisErrorCode`. */
+export const NOTICES_BY_ERROR_CODE = {
+    noAttacker: {title: 'Choose an attacker', detail: 'Pick a unit below, or switch to manual entry.'},
+    noTarget: {title: 'Choose a target', detail: 'Pick a unit that has Health, or switch to manual entry.'},
+    noWeapons: {title: 'No weapon to attack with', detail: 'Tick a weapon below, or choose another attacker.'},
+    missingValues: {title: 'This weapon needs its numbers', detail: 'Enter the missing values below.'},
+    tooManyAttacks: {
+        tone: 'danger',
+        title: 'Too many attacks',
+        detail: `The calculator handles up to ${MAX_ATTACK_COUNT.toLocaleString('en-GB')} attacks, counting dice at their highest. Use fewer models or attacks.`,
+    },
+};
+
+/**
+ * Returns the figures beside the mean damage. Models slain appears twice when the two ways of counting it differ.
+ *
+ * @param {import('core/damage/analysis').Odds} odds
+ * @returns {{value: string, label: string, qualifier?: string}[]}
+ */
+export function listCasualtyFigures(odds) {
+    const withoutCarryOver = odds.meanSlainWithoutCarryOver.toFixed(1);
+    const withCarryOver = odds.meanSlainWithCarryOver.toFixed(1);
+    const slainFigures =
+        withoutCarryOver === withCarryOver
+            ? [{value: withoutCarryOver, label: 'models slain'}]
+            : [
+                  {value: withoutCarryOver, label: 'slain', qualifier: 'no carry-over'},
+                  {value: withCarryOver, label: 'slain', qualifier: 'tabletop'},
+              ];
+    return [...slainFigures, {value: formatProbability(odds.destroyProbabilityWithCarryOver), label: 'to destroy'}];
+}
