@@ -49,7 +49,7 @@ test('a matchup cell opens the calculator on the same odds', async ({page, launc
     await tapControl(page, 'Calculator', 'tab');
     await tapControl(page, /^Matchups/);
     await tapControl(page, 'Choose their list');
-    await tapControl(page, new RegExp(`^${list.name}`), 'radio');
+    await tapControl(page, new RegExp(`^${list.name}`));
     const cell = page.getByRole('button', {name: /^Bastion Guard against Lantern Knights/});
     const destroyText = (await cell.getAttribute('aria-label')).split(', ').at(-1);
 

@@ -46,7 +46,7 @@ test('manual entry', async ({page, launchApp}) => {
     await submitDice(page, '2D8');
     await captureScreen(page, 'calculator-malformed-dice');
     await submitDice(page, '1000');
-    await page.getByRole('group', {name: /mean damage$/}).scrollIntoViewIfNeeded();
+    await page.getByRole('group', {name: /mean damage/}).scrollIntoViewIfNeeded();
     await captureScreen(page, 'calculator-most-attacks');
     await tapControl(page, 'Add weapon');
     await page.getByRole('alert').scrollIntoViewIfNeeded();
@@ -64,7 +64,7 @@ test('warscrolls and a comparison', async ({page, launchApp}) => {
     await tapControl(page, /^Change attacker/);
     await captureScreen(page, 'calculator-picker-units');
     await tapControl(page, /^Bastion Guard/);
-    await page.getByRole('group', {name: /mean damage$/}).scrollIntoViewIfNeeded();
+    await page.getByRole('group', {name: /mean damage/}).scrollIntoViewIfNeeded();
     await captureScreen(page, 'calculator-comparison');
     await scrollToHeading(page, 'Against every save');
     await captureScreen(page, 'calculator-comparison-saves');
@@ -97,7 +97,7 @@ test('matchups', async ({page, launchApp}) => {
     await tapControl(page, /^Matchups/);
     await captureScreen(page, 'matchups-prompt');
     await tapControl(page, 'Choose their list');
-    await tapControl(page, /^The Twice-Drowned/, 'radio');
+    await tapControl(page, /^The Twice-Drowned/);
     await tapControl(page, 'Charged', 'checkbox');
     await captureScreen(page, 'matchups');
     await page

@@ -9,7 +9,7 @@ import {calculateTailProbability} from './distribution.js';
  * @property {number} atLeastProbability Of `minDamage` or more.
  */
 
-const MAX_BIN_COUNT = 24;
+const MAX_BIN_COUNT = 32;
 const MIN_BIN_COUNT = 4;
 
 /** The probability in each tail that is too small to draw. */

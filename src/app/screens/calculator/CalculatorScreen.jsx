@@ -82,7 +82,7 @@ export function CalculatorScreen({setup, onChange, onBack, onOpenMatchups}) {
                     hasBottomInset={Boolean(onBack)}
                     scrollEventThrottle={16}
                     onScroll={({nativeEvent}) => setAreFiguresHidden(nativeEvent.contentOffset.y > FIGURES_HEIGHT)}>
-                    <ResultCard analysis={analysis} isLoading={results.isLoading} />
+                    <ResultCard analysis={analysis} isLoading={results.isLoading} targetName={target.unit?.name} />
                     {isComparing && (
                         <ComparisonSection
                             setup={setup}
@@ -118,7 +118,7 @@ export function CalculatorScreen({setup, onChange, onBack, onOpenMatchups}) {
                                     icon={Scale}
                                     iconColor="accent"
                                     title="Compare two attackers"
-                                    detail="Another unit, or other modifiers, against this target"
+                                    detail="Another unit, or other bonuses"
                                     hasChevron
                                     onPress={compareAttackers}
                                 />
@@ -128,7 +128,7 @@ export function CalculatorScreen({setup, onChange, onBack, onOpenMatchups}) {
                                     icon={Grid}
                                     iconColor="accent"
                                     title="Matchups"
-                                    detail="Every unit of one list against every unit of another"
+                                    detail="One list against another, unit by unit"
                                     hasChevron
                                     onPress={onOpenMatchups}
                                 />

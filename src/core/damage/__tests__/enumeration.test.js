@@ -119,17 +119,15 @@ const damageInput = fc.record({
         {minLength: 1, maxLength: 2},
     ),
     modifiers: rollModifiers,
-    target: fc
-        .integer({min: 1, max: 4})
-        .chain((health) =>
-            fc.record({
-                save: fc.option(threshold),
-                wardSave: fc.option(threshold, {freq: 2}),
-                health: fc.constant(health),
-                modelCount: fc.integer({min: 1, max: 3}),
-                existingDamage: fc.nat(health - 1),
-            }),
-        ),
+    target: fc.integer({min: 1, max: 4}).chain((health) =>
+        fc.record({
+            save: fc.option(threshold),
+            wardSave: fc.option(threshold, {freq: 2}),
+            health: fc.constant(health),
+            modelCount: fc.integer({min: 1, max: 3}),
+            existingDamage: fc.nat(health - 1),
+        }),
+    ),
 });
 
 test('calculateDamage agrees with an enumeration of every die roll', () => {

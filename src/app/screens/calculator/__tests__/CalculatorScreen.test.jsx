@@ -26,7 +26,7 @@ async function selectSource(sideTitle, source) {
 }
 
 function getMeanDamage() {
-    return parseFloat(screen.getByLabelText(/ mean damage$/).props['aria-label']);
+    return parseFloat(screen.getByLabelText(/^[\d.]+ mean damage/).props['aria-label']);
 }
 
 describe('manual entry', () => {
@@ -202,7 +202,7 @@ describe('warscrolls', () => {
         await pressControl('Decrease Models left');
         await pressControl('Done');
 
-        expect(screen.getByText('9+ damage destroys the unit')).toBeOnTheScreen();
+        expect(screen.getByText('9+ damage destroys Beacon Spears')).toBeOnTheScreen();
     });
 
     test('a manual target offers the keyword of an Anti-X weapon', async () => {

@@ -22,9 +22,9 @@ async function openGrid() {
         createListRecord('Raiders', 'cinderpact-reavers', ['slagborn-brutes', 'pitch-hurler']),
     ]);
     await pressControl(/^Your list:/);
-    await pressControl(/^Riders/, 'radio');
+    await pressControl(/^Riders/);
     await pressControl('Choose their list');
-    await pressControl(/^Raiders/, 'radio');
+    await pressControl(/^Raiders/);
 }
 
 function readKnightsCell() {

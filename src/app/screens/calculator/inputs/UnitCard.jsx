@@ -7,6 +7,13 @@ import {useFaction} from 'app/hooks';
 import {SPACING} from 'app/theme';
 import {listUnitCounters, UnitStateSheet} from './UnitStateSheet';
 
+function getStateLabel({warscroll, size}, sideName) {
+    if (sideName === 'attacker' && warscroll.weaponOptions) {
+        return size > 1 ? 'Weapons and losses' : 'Weapons';
+    }
+    return size > 1 ? 'Losses' : 'Damage taken';
+}
+
 /**
  * A chosen unit, with its size and state.
  *
@@ -25,8 +32,7 @@ export function UnitCard({sideName, unit, detail, onPress, onChange, children}) 
     const title = formatCombatantName(unit);
     const isReinforced = size > minSize;
     const counters = listUnitCounters(unit, sideName);
-    const hasWeaponOptions = sideName === 'attacker' && Boolean(warscroll.weaponOptions);
-    const stateLabel = hasWeaponOptions ? 'Weapons and losses' : 'Losses';
+    const stateLabel = getStateLabel(unit, sideName);
 
     function toggleReinforcement() {
         onChange(resizeUnit(createUnitReference(unit), isReinforced ? minSize : maxSize));

@@ -20,9 +20,9 @@ function describeBin({minDamage, atLeastProbability}) {
 /**
  * The distribution of total damage. A touch or a drag gives the chance of at least that much.
  *
- * @param {{odds: import('core/damage/analysis').Odds}} props
+ * @param {{odds: import('core/damage/analysis').Odds, targetName?: string}} props
  */
-export function DistributionChart({odds}) {
+export function DistributionChart({odds, targetName = 'the unit'}) {
     const {histogram, destroyDamage, typicalDamage} = odds;
     const [size, sizeProps] = useElementSize();
     const [touchedBin, setTouchedBin] = useState(null);
@@ -44,8 +44,8 @@ export function DistributionChart({odds}) {
 
     return (
         <View style={styles.chart}>
-            <Text variant="badge" color="accent" align="right">
-                {destroyDamage}+ damage destroys the unit
+            <Text variant="badge" color="accent" align="right" numberOfLines={1}>
+                {destroyDamage}+ damage destroys {targetName}
             </Text>
             <View
                 {...sizeProps}

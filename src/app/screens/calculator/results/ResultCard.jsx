@@ -1,9 +1,10 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Card, LoadingState, Notice, Text} from 'app/components';
+import Dices from 'lucide-react-native/icons/dices';
+import {Card, LoadingState, OutlinedEmblem, Text} from 'app/components';
 import {SPACING} from 'app/theme';
 import {DistributionChart} from './DistributionChart';
-import {listCasualtyFigures, NOTICES_BY_ERROR_CODE} from './resultTexts';
+import {BLANK_LINE, listCasualtyFigures, NOTICES_BY_ERROR_CODE} from './resultTexts';
 
 /** The qualifier's line is always present, so that the controls below do not move between two taps. */
 function Figure({value, label, qualifier, isLeading = false}) {
@@ -23,20 +24,34 @@ function Figure({value, label, qualifier, isLeading = false}) {
                 {label}
             </Text>
             <Text variant="micro" color="textTertiary">
-                {qualifier ?? ' '}
+                {qualifier ?? BLANK_LINE}
             </Text>
         </View>
+    );
+}
+
+function NoResult({title, detail, tone}) {
+    return (
+        <Card isPadded accessible role={tone === 'danger' ? 'alert' : 'status'} style={styles.noResult}>
+            <OutlinedEmblem icon={Dices} tone={tone} width={64} />
+            <Text variant="heading" align="center">
+                {title}
+            </Text>
+            <Text color="textSecondary" align="center">
+                {detail}
+            </Text>
+        </Card>
     );
 }
 
 /**
  * The mean damage, the casualties and the distribution, or the reason that there are none.
  *
- * @type {React.FC<{analysis: import('core/damage/analysis').Analysis, isLoading: boolean}>}
+ * @type {React.FC<{analysis: import('core/damage/analysis').Analysis, isLoading: boolean, targetName?: string}>}
  */
-export const ResultCard = memo(function ResultCardContent({analysis: {odds, errorCode}, isLoading}) {
+export const ResultCard = memo(function ResultCardContent({analysis: {odds, errorCode}, isLoading, targetName}) {
     if (!odds) {
-        return isLoading ? <LoadingState /> : <Notice {...NOTICES_BY_ERROR_CODE[errorCode]} />;
+        return isLoading ? <LoadingState /> : <NoResult {...NOTICES_BY_ERROR_CODE[errorCode]} />;
     }
     const {meanDamage, meanDamagePer100Points} = odds;
 
@@ -57,13 +72,15 @@ export const ResultCard = memo(function ResultCardContent({analysis: {odds, erro
                     ))}
                 </View>
             </View>
-            <DistributionChart odds={odds} />
+            <DistributionChart odds={odds} targetName={targetName} />
         </Card>
     );
 });
 
 const styles = StyleSheet.create({
-    card: {gap: 2, paddingTop: 4},
+    card: {gap: 0, paddingTop: 4, paddingBottom: 10},
+    // As high as a result, so that the controls below stay under the player's thumb.
+    noResult: {minHeight: 292, alignItems: 'center', justifyContent: 'center'},
     figures: {
         flexDirection: 'row',
         flexWrap: 'wrap',

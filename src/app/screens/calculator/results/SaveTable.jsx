@@ -4,6 +4,7 @@ import {formatThreshold, SAVES} from 'core/damage';
 import {Card, Section, Text} from 'app/components';
 import {createThemedStyles, RADII, SPACING} from 'app/theme';
 import {ATTACKER_LETTERS} from '../attackerLabels';
+import {BLANK_LINE} from './resultTexts';
 
 /** Keeps a figure to about four characters, which is what a column holds. */
 function formatMeanDamage(meanDamage) {
@@ -62,7 +63,7 @@ export const SaveTable = memo(function SaveTableContent({analyses, targetSave}) 
                     {analyses.length > 1 && (
                         <Column
                             aria-hidden
-                            heading=" "
+                            heading={BLANK_LINE}
                             values={ATTACKER_LETTERS}
                             color="textTertiary"
                             style={[styles.column, styles.letterColumn]}

@@ -1,5 +1,8 @@
 import {formatProbability, MAX_ATTACK_COUNT} from 'core/damage';
 
+/** Text that keeps the height of a line without showing anything. */
+export const BLANK_LINE = '\u00a0';
+
 /** What the player reads for each `AnalysisErrorCode`. */
 export const NOTICES_BY_ERROR_CODE = {
     noAttacker: {title: 'Choose an attacker', detail: 'Pick a unit below, or switch to manual entry.'},
