@@ -1,11 +1,10 @@
-import {createTestEmail, signInDevice, TEST_PASSWORD, waitForMailedLink} from '../support/account.js';
+import {createSeedLists} from '../../dev/seed/lists.js';
+import {readSampleSnapshot} from '../../scripts/support/sampleSnapshot.js';
+import {systemEnvironment} from '../../src/infra/support/systemEnvironment.js';
+import {createTestEmail, fillInput, signInDevice, TEST_PASSWORD, waitForMailedToken} from '../support/account.js';
 import {captureScreen, expect, findText, tapControl, test} from '../support/app.js';
 
 const FRESH_INSTALL = {preferences: {hasSeenWelcome: false}};
-
-function fillInput(page, name, text) {
-    return page.getByLabel(name, {exact: true}).filter({visible: true}).fill(text);
-}
 
 function openAuthLink(page, token) {
     return page.evaluate((url) => window.services.links.receiveUrl(url), `warhost://auth?token=${token}`);
@@ -48,7 +47,7 @@ test('passwords', async ({page, launchApp}) => {
     await captureWhenShown(page, 'don’t match', 'password-error');
     await tapControl(page, 'Forgot your password?');
     await expect(findText(page, 'Check your email')).toBeVisible();
-    await openAuthLink(page, new URL(await waitForMailedLink(email)).hash.slice(1));
+    await openAuthLink(page, await waitForMailedToken(email));
     await captureWhenShown(page, 'Choose a password', 'password-reset');
 });
 
@@ -117,6 +116,25 @@ test('premium and session problems', async ({page, launchApp}) => {
     await page.evaluate(() => window.services.billing.setExpiry(new Date().toISOString()));
     await findText(page, 'Sign in again to keep syncing').scrollIntoViewIfNeeded();
     await captureWhenShown(page, 'Premium ended', 'more-expired');
+});
+
+test('conflict copy and rejected record', async ({page, launchApp}) => {
+    const [list, otherList] = createSeedLists(readSampleSnapshot(), systemEnvironment);
+    const bodiesById = {rejected: otherList, original: list, copy: list};
+    await launchApp({records: Object.entries(bodiesById).map(([id, body]) => ({id, kind: 'list', body}))});
+    await page.evaluate(() => {
+        const fieldsById = {copy: {conflictOf: 'original'}, rejected: {rejection: 'invalid'}};
+        const store = window.services.records.activeStore.getValue();
+        return store.updateRecords(Object.keys(fieldsById), (record) => ({...record, ...fieldsById[record.id]}));
+    });
+    await captureWhenShown(page, 'Other version', 'sync-badges');
+    await findText(page, 'Not synced').click();
+    await captureWhenShown(page, 'isn’t synced', 'sync-rejection');
+    await tapControl(page, 'Back');
+    await findText(page, 'Other version').click();
+    await captureWhenShown(page, 'two devices', 'sync-conflict');
+    await tapControl(page, 'Discard');
+    await captureScreen(page, 'sync-conflict-discard');
 });
 
 test('paywall', async ({page, launchApp}) => {

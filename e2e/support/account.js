@@ -45,3 +45,25 @@ export async function waitForMailedLink(email, mailIndex = 0) {
     await expect.poll(findLink).toBeTruthy();
     return findLink();
 }
+
+/**
+ * Waits for a mail as `waitForMailedLink` does, and returns the token in its link.
+ *
+ * @param {string} email
+ * @returns {Promise<string>}
+ */
+export async function waitForMailedToken(email) {
+    return new URL(await waitForMailedLink(email)).hash.slice(1);
+}
+
+/**
+ * Replaces the text of the visible input with this exact label.
+ *
+ * @param {import('@playwright/test').Page} page
+ * @param {string} label
+ * @param {string} text
+ * @returns {Promise<void>}
+ */
+export function fillInput(page, label, text) {
+    return page.getByLabel(label, {exact: true}).filter({visible: true}).fill(text);
+}

@@ -18,6 +18,7 @@ import {RestorePurchasesItem} from './RestorePurchasesItem';
 import {RulesDataItem} from './RulesDataItem';
 import {SettingsCard} from './SettingsCard';
 import {SignOutItem} from './SignOutItem';
+import {WebLinksItem} from './WebLinksItem';
 
 function PremiumFeatureItem(itemProps) {
     return <CardItem trailing={<PremiumBadge />} hasChevron {...itemProps} />;
@@ -57,7 +58,7 @@ export function MoreScreen({
     onOpenPrivacy,
     onOpenLicences,
 }) {
-    const {user} = useSession();
+    const {status, user} = useSession();
 
     return (
         <Screen>
@@ -73,6 +74,7 @@ export function MoreScreen({
                     <PremiumFeatureItem icon={Paintbrush} title="Collection" onPress={onOpenCollection} />
                     <PremiumFeatureItem icon={ChartNoAxesColumn} title="Statistics" onPress={onOpenStatistics} />
                     <PremiumFeatureItem icon={Import} title="Import a list" onPress={onImportList} />
+                    {status === 'signedIn' && <WebLinksItem />}
                 </Card>
                 <SettingsCard />
                 <Card>
