@@ -69,6 +69,9 @@ test('warscrolls', async ({page}) => {
     await tapControl(page, 'Gloamtide Court');
     await tapControl(page, /^Queen Maren/);
     await captureScreen(page, 'warscroll');
+    await tapControl(page, 'Add to list');
+    await captureScreen(page, 'warscroll-add-to-list');
+    await tapControl(page, 'Close');
     await tapControl(page, /Crit \(Mortal\)/);
     await captureScreen(page, 'warscroll-weapon-abilities');
     await tapControl(page, 'Close');

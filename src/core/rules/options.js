@@ -58,6 +58,18 @@ export function describePastSeasons(seasonIds, seasons) {
 }
 
 /**
+ * Finds the lore that summons a manifestation, or the option that adds a terrain feature to a list.
+ *
+ * @param {import('./factionRules').FactionRules} rules
+ * @param {import('../ports/apiSchema').Warscroll} warscroll
+ * @returns {ArmyOption | undefined} The main army's, when an Army of Renown has one too.
+ */
+export function findProvidingOption({faction, optionsById}, warscroll) {
+    const options = [...optionsById.values()].filter(({warscrollIds}) => warscrollIds.includes(warscroll.id));
+    return options.find(({id}) => faction.armies[0].optionIds.includes(id)) ?? options[0];
+}
+
+/**
  * Returns the cost of a terrain feature, which its option holds.
  *
  * @param {import('./factionRules').FactionRules} rules
@@ -65,11 +77,6 @@ export function describePastSeasons(seasonIds, seasons) {
  * @returns {number | undefined} Undefined for any other warscroll.
  */
 export function findTerrainPoints(rules, warscroll) {
-    if (warscroll.kind !== 'terrain') {
-        return undefined;
-    }
-    const option = [...rules.optionsById.values()].find(
-        ({kind, warscrollIds}) => kind === 'terrain' && warscrollIds.includes(warscroll.id),
-    );
+    const option = warscroll.kind === 'terrain' ? findProvidingOption(rules, warscroll) : undefined;
     return option && getLatestOptionPoints(option, rules.seasons);
 }

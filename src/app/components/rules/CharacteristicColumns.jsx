@@ -1,12 +1,9 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {useTheme} from 'app/theme';
+import {StyleSheet, View} from 'react-native';
+import {useTextFit} from 'app/hooks/useTextFit';
 import {Text} from '../Text';
 
 const MIN_COLUMN_WIDTH = 34;
 const CHARACTER_WIDTH = 9.5;
-
-/** Below this display width, measured at the text's scale, a name has no room beside its columns. */
-const MIN_INLINE_WIDTH = 340;
 
 /**
  * Returns how a table of characteristics fits the display at the player's text size.
@@ -14,9 +11,8 @@ const MIN_INLINE_WIDTH = 340;
  * @returns {{scale: number, isStacked: boolean}} With `isStacked`, a row's columns go beneath its name.
  */
 export function useTableLayout() {
-    const {width, fontScale} = useWindowDimensions();
-    const scale = useTheme().textScale * fontScale;
-    return {scale, isStacked: width / scale < MIN_INLINE_WIDTH};
+    const {scale, isNarrow} = useTextFit();
+    return {scale, isStacked: isNarrow};
 }
 
 /**

@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk.js';
 import MiniSearch from 'minisearch';
 import {listFactionEntries, listSharedEntries} from './entries.js';
 import {listReferenceEntries} from './referenceEntries.js';
@@ -37,11 +38,14 @@ export async function buildSearchIndex({sharedRules, factionIds, loadFactionRule
         );
     }
 
-    function addEntries(newEntries) {
-        const documents = newEntries.map((entry, index) => ({...entry, id: entries.length + index}));
-        entries.push(...documents);
-        documents.forEach(addTitle);
-        return engine.addAllAsync(documents, {chunkSize: CHUNK_SIZE});
+    async function addEntries(newEntries) {
+        for (const chunkEntries of chunk(newEntries, CHUNK_SIZE)) {
+            const documents = chunkEntries.map((entry, index) => ({...entry, id: entries.length + index}));
+            // `addAllAsync` yields to the event loop before it indexes.
+            await engine.addAllAsync(documents, {chunkSize: documents.length});
+            entries.push(...documents);
+            documents.forEach(addTitle);
+        }
     }
 
     for (const factionId of factionIds) {

@@ -61,7 +61,7 @@ export function ArmyBrowser({context, view, onChangeView, onSearch, onBack}) {
 
     return (
         <>
-            <CompactHeader faction={faction} title={army.name} scrollOffset={scrollOffset} />
+            <CompactHeader faction={faction} title={army.name} scrollOffset={scrollOffset} buttonCount={2} />
             <HeaderButtons onBack={onBack}>
                 <BookmarkButton bookmark={{...createArmyPage(faction, army), factionId: faction.id}} />
                 <IconButton icon={Search} color="onFaction" accessibilityLabel="Search this army" onPress={onSearch} />

@@ -2,11 +2,8 @@ import {StyleSheet, View} from 'react-native';
 import {describePastSeasons, listCharacteristics} from 'core/rules';
 import {joinDetails} from 'core/text';
 import {Span, Text, Touchable} from 'app/components';
-import {
-    CharacteristicColumns,
-    describeCharacteristics,
-    useTableLayout,
-} from 'app/components/rules/CharacteristicColumns';
+import {CharacteristicColumns, describeCharacteristics} from 'app/components/rules/CharacteristicColumns';
+import {useTextFit} from 'app/hooks/useTextFit';
 import {CONTROL_HEIGHT, SPACING} from 'app/theme';
 
 const COLUMN_WIDTHS = [38, 38, 34, 34];
@@ -22,7 +19,7 @@ const MAX_NARROW_MOVE_LENGTH = 4;
  */
 export function WarscrollHeadings({warscroll}) {
     return (
-        !useTableLayout().isStacked && (
+        !useTextFit().isNarrow && (
             <View style={styles.headings}>
                 <CharacteristicColumns
                     characteristics={listCharacteristics(warscroll).slice(0, COLUMN_WIDTHS.length)}
@@ -42,7 +39,7 @@ export function WarscrollHeadings({warscroll}) {
  * @param {import('./sections').ArmyContext} props.context
  */
 export function WarscrollRow({item: {name, points, warscroll, armyUnit}, context: {rules, army, openLink}}) {
-    const {isStacked} = useTableLayout();
+    const {isNarrow} = useTextFit();
     const characteristics = listCharacteristics(warscroll).slice(0, COLUMN_WIDTHS.length);
     const detail = joinDetails([
         points !== undefined && `${points} pts`,
@@ -71,13 +68,13 @@ export function WarscrollRow({item: {name, points, warscroll, armyUnit}, context
                         {status ? <Span color="warning">{` · ${status}`}</Span> : null}
                     </Text>
                 ) : null}
-                {isStacked && (
+                {isNarrow && (
                     <Text variant="caption" color="textTertiary">
                         {joinDetails(characteristics.map(({shortLabel, value}) => `${shortLabel}\u00a0${value}`))}
                     </Text>
                 )}
             </View>
-            {!isStacked && (
+            {!isNarrow && (
                 <CharacteristicColumns
                     characteristics={characteristics}
                     columnWidths={warscroll.move?.length > MAX_NARROW_MOVE_LENGTH ? WIDE_COLUMN_WIDTHS : COLUMN_WIDTHS}

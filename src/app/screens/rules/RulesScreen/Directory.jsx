@@ -23,6 +23,7 @@ import {
     Touchable,
 } from 'app/components';
 import {useRulesManifest} from 'app/hooks';
+import {useTextFit} from 'app/hooks/useTextFit';
 import {SPACING} from 'app/theme';
 import {AllianceChips} from './AllianceChips';
 
@@ -49,9 +50,11 @@ function FactionBanners({factions, onSelect}) {
                         <FactionPanel faction={faction} style={styles.panel}>
                             <View style={styles.bannerContent}>
                                 <FactionEmblem faction={faction} width={48} />
-                                <Text variant="heading" color="onFaction" align="center">
-                                    {faction.name}
-                                </Text>
+                                <View style={styles.bannerName}>
+                                    <Text variant="heading" color="onFaction" align="center">
+                                        {faction.name}
+                                    </Text>
+                                </View>
                                 <Text variant="overline" color="emblemBorder" align="center">
                                     {faction.grandAlliance}
                                 </Text>
@@ -65,6 +68,7 @@ function FactionBanners({factions, onSelect}) {
 }
 
 function AllianceSection({grandAlliance, factions, onSelect}) {
+    const {isNarrow} = useTextFit();
     const color = getAllianceColor(grandAlliance);
 
     return (
@@ -77,7 +81,9 @@ function AllianceSection({grandAlliance, factions, onSelect}) {
                 {sortBy(factions, 'isLegends').map((faction) => (
                     <Tile
                         key={faction.id}
-                        label={faction.isLegends ? `${faction.name} (Legends)` : faction.name}
+                        label={faction.name}
+                        detail={faction.isLegends ? 'Legends' : undefined}
+                        isProminent={!isNarrow}
                         onPress={() => onSelect(faction)}>
                         <FactionEmblem faction={faction} />
                     </Tile>
@@ -134,5 +140,6 @@ const styles = StyleSheet.create({
     banners: {flexDirection: 'row', gap: SPACING.gap, paddingHorizontal: SPACING.gap},
     banner: {flex: 1},
     panel: {flexGrow: 1, minHeight: 184},
-    bannerContent: {flexGrow: 1, alignItems: 'center', justifyContent: 'space-around', gap: 2, padding: SPACING.card},
+    bannerContent: {flexGrow: 1, alignItems: 'center', padding: SPACING.card, paddingTop: SPACING.screen},
+    bannerName: {flexGrow: 1, justifyContent: 'center', maxWidth: '100%', paddingVertical: 2},
 });

@@ -1,5 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
-import {memo, useCallback, useMemo, useState} from 'react';
+import {memo, useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {Keyboard, SectionList, StyleSheet, View} from 'react-native';
 import {findNearestTitle, searchRules} from 'core/rules';
 import {
@@ -81,6 +81,12 @@ export const SearchResults = memo(function SearchResultsContent({onOpenLink, ...
     const [groupKey, setGroupKey] = useState(null);
     const groups = useMemo(() => searchRules(index, query, {grandAlliance}), [index, query, grandAlliance]);
     const openEntry = useCallback((entry) => onOpenLink(entry.link), [onOpenLink]);
+    const listRef = useRef(null);
+
+    useEffect(() => {
+        listRef.current?.getScrollResponder()?.scrollTo({y: 0, animated: false});
+    }, [groups, groupKey]);
+
     if (groups.length === 0) {
         return <NoResults {...searchProps} />;
     }
@@ -89,7 +95,6 @@ export const SearchResults = memo(function SearchResultsContent({onOpenLink, ...
         ? [{...selectedGroup, data: selectedGroup.results}]
         : groups.map((group) => ({...group, data: group.results.slice(0, PREVIEW_COUNT)}));
 
-    // The `key` returns the list to its top when the group changes.
     return (
         <>
             <Filters
@@ -100,7 +105,7 @@ export const SearchResults = memo(function SearchResultsContent({onOpenLink, ...
                 onChangeAlliance={onChangeAlliance}
             />
             <SectionList
-                key={groupKey}
+                ref={listRef}
                 {...SCROLL_PROPS}
                 onScrollBeginDrag={Keyboard.dismiss}
                 stickySectionHeadersEnabled={false}

@@ -1,7 +1,7 @@
 import {Fragment} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Divider, Span, Text} from 'app/components';
-import {useTableLayout} from 'app/components/rules/CharacteristicColumns';
+import {useTextFit} from 'app/hooks/useTextFit';
 import {SPACING} from 'app/theme';
 
 /** @typedef {import('core/rules/characteristics').Characteristic} Characteristic */
@@ -14,10 +14,10 @@ const MAX_DISPLAY_VALUE_LENGTH = 3;
  * @param {{characteristics: Characteristic[]}} props
  */
 export function CharacteristicRow({characteristics}) {
-    const {isStacked} = useTableLayout();
-    const [largeVariant, smallVariant] = isStacked ? ['title', 'heading'] : ['display', 'title'];
+    const {isNarrow} = useTextFit();
+    const [largeVariant, smallVariant] = isNarrow ? ['title', 'heading'] : ['display', 'title'];
     const hasLongValue = characteristics.some(({value}) => value.length > MAX_DISPLAY_VALUE_LENGTH);
-    const hasEqualCells = !isStacked && !hasLongValue;
+    const hasEqualCells = !isNarrow && !hasLongValue;
 
     return (
         <View style={styles.row}>
@@ -50,12 +50,14 @@ export function CharacteristicRow({characteristics}) {
  * @param {{characteristics: Characteristic[]}} props
  */
 export function CharacteristicLine({characteristics}) {
+    const {isNarrow} = useTextFit();
+
     return (
-        <View style={styles.line}>
-            {characteristics.map(({label, value}) => (
-                <Text key={label} variant="label" color="onFaction">
+        <View style={[styles.line, isNarrow && styles.narrowLine]}>
+            {characteristics.map(({label, shortLabel, value}) => (
+                <Text key={label} variant={isNarrow ? 'badge' : 'label'} color="onFaction">
                     {value}
-                    <Span font="regular">{` ${label}`}</Span>
+                    <Span font="regular">{` ${isNarrow ? shortLabel : label}`}</Span>
                 </Text>
             ))}
         </View>
@@ -76,4 +78,5 @@ const styles = StyleSheet.create({
         paddingHorizontal: SPACING.screen,
         paddingBottom: 10,
     },
+    narrowLine: {columnGap: SPACING.gap, paddingHorizontal: 0},
 });

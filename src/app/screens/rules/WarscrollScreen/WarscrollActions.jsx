@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {Button, ScreenFooter} from 'app/components';
 import {AddToListSheet} from 'app/components/lists/AddToListSheet';
-import {useTableLayout} from 'app/components/rules/CharacteristicColumns';
+import {useTextFit} from 'app/hooks/useTextFit';
 
 /**
  * The footer of a warscroll. Only a unit that an army offers can be added to a list, and a warscroll without weapons
@@ -18,7 +18,7 @@ import {useTableLayout} from 'app/components/rules/CharacteristicColumns';
  */
 export function WarscrollActions({factionId, warscroll, offer, onOpenCalculator, onOpenList}) {
     const [isAddingToList, setIsAddingToList] = useState(false);
-    const hasRoomForIcons = !useTableLayout().isStacked;
+    const hasRoomForIcons = !useTextFit().isNarrow;
 
     function openCalculator() {
         const unit = {factionId, warscrollId: warscroll.id, size: offer?.armyUnit.unitSizeMin ?? warscroll.modelCount};

@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 import {Animated} from 'react-native';
 import {
     describeSharedWarscroll,
+    findProvidingOption,
     findTerrainPoints,
     findUnitOffer,
     listCharacteristics,
@@ -17,8 +18,6 @@ import {CharacteristicLine} from './Characteristics';
 import {WarscrollActions} from './WarscrollActions';
 import {WarscrollContent} from './WarscrollContent';
 
-const LABELS_BY_KIND = {unit: 'Unit', manifestation: 'Manifestation', terrain: 'Faction terrain'};
-
 function describeArmyUnit({points, unitSizeMin, isUnique, isLegends}) {
     return joinDetails([
         `${points} pts`,
@@ -29,8 +28,14 @@ function describeArmyUnit({points, unitSizeMin, isUnique, isLegends}) {
 }
 
 function describeKind(rules, warscroll) {
-    const points = findTerrainPoints(rules, warscroll);
-    return joinDetails([points > 0 && `${points} pts`, LABELS_BY_KIND[warscroll.kind]]);
+    switch (warscroll.kind) {
+        case 'manifestation':
+            return findProvidingOption(rules, warscroll)?.name ?? 'Manifestation';
+        case 'terrain':
+            return joinDetails([`${findTerrainPoints(rules, warscroll) ?? 0} pts`, 'Faction terrain']);
+        default:
+            return formatCount(warscroll.modelCount, 'model');
+    }
 }
 
 function WarscrollPage({rules, warscroll, link, onOpenPage, onOpenCalculator, onOpenList, onBack}) {

@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {advanceTime, pressControl, renderApp} from 'dev/testing/renderApp';
 import {SAMPLE_SNAPSHOT} from 'dev/testing/sampleRules';
 import {createTestPorts} from 'dev/testing/testPorts';
@@ -36,6 +36,17 @@ test.each([
     await pressControl(controlName);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('Add to list starts a new list with the unit', async () => {
+    await openWarscroll();
+    await pressControl('Add to list');
+
+    fireEvent.press(screen.getByText('New list'));
+    await advanceTime();
+
+    expect(screen.getByText('Queen Maren, the Twice-Drowned')).toBeOnTheScreen();
+    expect(screen.queryByText('Use in calculator')).toBeNull();
 });
 
 test('a bookmark survives a relaunch', async () => {

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {Animated, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {FactionHeader, IconButton, Text} from 'app/components';
+import {useTextFit} from 'app/hooks/useTextFit';
 import {SPACING, TARGET_SIZE} from 'app/theme';
 
 const BAR_HEIGHT = 52;
@@ -31,6 +32,8 @@ export function useScrollOffset() {
  * @param {{faction: object, overline: string, title: string, epithet?: string, caption: string}} props
  */
 export function ExpandedHeader({faction, overline, title, epithet, caption}) {
+    const {scale} = useTextFit();
+
     return (
         <FactionHeader faction={faction} edgeDepth={20}>
             <View style={styles.bar}>
@@ -40,7 +43,7 @@ export function ExpandedHeader({faction, overline, title, epithet, caption}) {
             </View>
             <View style={styles.titles}>
                 <Text
-                    variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+                    variant={title.length * scale > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
                     color="onFaction"
                     align="center"
                     role="heading">
@@ -62,12 +65,17 @@ export function ExpandedHeader({faction, overline, title, epithet, caption}) {
 /**
  * A one-line banner. With `scrollOffset` it floats above the content, and appears once that is scrolled.
  *
- * @param {{faction: object, title: string, scrollOffset?: Animated.Value, children?: React.ReactNode}} props
+ * @param {object} props
+ * @param {object} props.faction
+ * @param {string} props.title
+ * @param {Animated.Value} [props.scrollOffset]
+ * @param {number} [props.buttonCount] The icon buttons on the right, which the title stays clear of.
+ * @param {React.ReactNode} [props.children]
  */
-export function CompactHeader({faction, title, scrollOffset, children}) {
+export function CompactHeader({faction, title, scrollOffset, buttonCount = 1, children}) {
     const banner = (
         <FactionHeader faction={faction}>
-            <View style={styles.bar}>
+            <View style={[styles.bar, {paddingHorizontal: buttonCount * TARGET_SIZE}]}>
                 <Text variant="heading" color="onFaction" align="center" numberOfLines={1}>
                     {title}
                 </Text>
