@@ -37,7 +37,8 @@ const TACTIC_CHANCES = {me: 0.5, opponent: 0.44};
 
 /** A linear congruential generator with the constants of Numerical Recipes. */
 function createRandom(seed) {
-    let state = (seed * 2654435761) % 2 ** 32;
+    // Squaring keeps the sequences of consecutive seeds unrelated.
+    let state = (seed ** 2 * 2654435761) % 2 ** 32;
     const getFraction = () => {
         state = (state * 1664525 + 1013904223) % 2 ** 32;
         return state / 2 ** 32;

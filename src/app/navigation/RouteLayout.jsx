@@ -1,8 +1,11 @@
 import {useIsFocused} from '@react-navigation/native';
 import {KeyboardAvoidingView, StyleSheet} from 'react-native';
 import {ErrorBoundary, SheetHost, TabBar} from 'app/components';
+import {ResumeGameBar} from 'app/components/games/ResumeGameBar';
 import {ScreenFocusContext} from 'app/hooks';
 import {HOME_TAB, openTab, TABS} from './tabs';
+
+const TABS_WITH_GAME_CARD = [HOME_TAB, 'Games'];
 
 /**
  * Surrounds every screen with keyboard avoidance, an error boundary and a sheet host, and a tab with the tab bar.
@@ -18,6 +21,9 @@ export function RouteLayout({routeName, navigation, children}) {
                 <ErrorBoundary onGoHome={() => navigation.reset({routes: [{name: HOME_TAB}]})}>
                     <SheetHost>
                         {children}
+                        {isTab && !TABS_WITH_GAME_CARD.includes(routeName) && (
+                            <ResumeGameBar onResume={(gameId) => navigation.navigate('GameTracker', {gameId})} />
+                        )}
                         {isTab && (
                             <TabBar
                                 tabs={TABS}

@@ -2,18 +2,20 @@ import {differenceInMinutes} from 'date-fns/differenceInMinutes';
 import {format} from 'date-fns/format';
 import capitalize from 'lodash/capitalize.js';
 import sumBy from 'lodash/sumBy.js';
+import truncate from 'lodash/truncate.js';
 import {formatCount, joinDetails} from '../text/index.js';
 import {getLastActionEvents} from './events.js';
 import {findLeadingSide} from './initiative.js';
 import {deriveOutcome} from './result.js';
 import {getSideName} from './sides.js';
-import {countPlayedRounds, getTurnPoints} from './state.js';
-import {listAchievedRounds} from './tactics.js';
+import {countPlayedRounds, getTurnPoints, listPlayedRounds} from './state.js';
+import {getExtraTacticPoints, listAchievedRounds} from './tactics.js';
 
 /** @typedef {import('../ports/apiSchema').Game} Game */
 /** @typedef {import('./state.js').GameState} GameState */
 
 const RESULT_NOUNS = {win: 'victory', draw: 'draw', loss: 'defeat'};
+const MAX_HEADLINE_NAME_LENGTH = 14;
 const MINUTES_PER_DAY = 24 * 60;
 
 /**
@@ -64,7 +66,7 @@ export function describeLastAction(game) {
         return {headline: `Moved to round ${event.round}`, detail: ''};
     }
     const points = sumBy(events, (other) => (other.side === event.side ? other.points : 0));
-    const sideName = getSideName(game, event.side);
+    const sideName = truncate(getSideName(game, event.side), {length: MAX_HEADLINE_NAME_LENGTH, omission: '…'});
     return {
         headline: points === 0 ? sideName : `${sideName} ${formatPointsChange(points)}`,
         detail:
@@ -73,29 +75,30 @@ export function describeLastAction(game) {
 }
 
 /**
- * Returns where a turn's points came from, such as "Objectives 6 · Break the Line, Strike 5".
+ * Returns where a turn's points came from, such as "Objectives +6" and "Break the Line, Strike +5".
  *
  * @param {GameState} state
  * @param {number} round
  * @param {import('./sides.js').Side} side
- * @returns {string} Empty when nothing is recorded.
+ * @returns {string[]}
  */
 export function describeTurn(state, round, side) {
-    const {objectivePoints, tacticPoints, attemptsBySlot} = state.rounds[round - 1].turns[side];
-    const otherPoints = tacticPoints - sumBy([...attemptsBySlot.values()], 'points');
+    const turn = state.rounds[round - 1].turns[side];
+    const {objectivePoints, attemptsBySlot} = turn;
+    const extraPoints = getExtraTacticPoints(turn);
 
     function describeAttempt([slotIndex, attempt]) {
         const card = state.game.armies[side].cards[slotIndex];
         const stageIndex = listAchievedRounds(state, {side, slotIndex}).filter((other) => other < round).length;
         const name = card?.tactics[stageIndex] ? `${card.name}, ${card.tactics[stageIndex].stage}` : attempt.name;
-        return `${name} ${attempt.isAchieved ? attempt.points : 'failed'}`;
+        return `${name} ${attempt.isAchieved ? formatPointsChange(attempt.points) : 'failed'}`;
     }
 
-    return joinDetails([
-        objectivePoints !== 0 && `Objectives ${objectivePoints}`,
+    return [
+        objectivePoints !== 0 && `Objectives ${formatPointsChange(objectivePoints)}`,
         ...[...attemptsBySlot].map(describeAttempt),
-        otherPoints !== 0 && `Tactic VP ${otherPoints}`,
-    ]);
+        extraPoints !== 0 && `Tactic VP ${formatPointsChange(extraPoints)}`,
+    ].filter(Boolean);
 }
 
 /**
@@ -148,7 +151,7 @@ export function describeGame(game) {
 export function formatGameReport(state, ending) {
     const {game, scores} = state;
     const opponentName = game.opponentName.trim();
-    const playedRounds = game.isManualEntry ? [] : state.rounds.slice(0, countPlayedRounds(game));
+    const playedRounds = listPlayedRounds(state);
     return [
         `${describeOutcome(deriveOutcome(state, ending))}, ${scores.me}–${scores.opponent}`,
         `${game.myFaction} vs ${game.opponentFaction}${opponentName && ` (${opponentName})`}`,

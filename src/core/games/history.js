@@ -1,6 +1,8 @@
+import {distance} from 'fastest-levenshtein';
 import countBy from 'lodash/countBy.js';
 import groupBy from 'lodash/groupBy.js';
 import memoize from 'lodash/memoize.js';
+import minBy from 'lodash/minBy.js';
 import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
 import {formatCount, joinDetails, normalizeName} from '../text/index.js';
@@ -68,6 +70,24 @@ export function filterGames(summaries, query, filters) {
 }
 
 /**
+ * Returns the searchable name that is closest to a misspelt `query`.
+ *
+ * @param {Summary[]} summaries
+ * @param {string} query
+ * @returns {string | null} Null when no name is within two edits of it, or one is the same.
+ */
+export function suggestGameQuery(summaries, query) {
+    const normalizedQuery = normalizeName(query);
+    const names = uniq(SEARCHED_FIELDS.flatMap((field) => listRecentValues(summaries, field)));
+    const measureDistance = (name) => distance(normalizeName(name), normalizedQuery);
+    const closestName = minBy(
+        names.flatMap((name) => [name, ...name.split(' ')]),
+        measureDistance,
+    );
+    return normalizedQuery && closestName && [1, 2].includes(measureDistance(closestName)) ? closestName : null;
+}
+
+/**
  * Groups games by the local month in which they started, latest first.
  *
  * @param {Summary[]} summaries
@@ -97,7 +117,7 @@ export function describeResults(summaries) {
  * Returns the distinct non-empty values of a field, most recent first. Spellings that differ in case are one value.
  *
  * @param {Summary[]} summaries Most recently edited first.
- * @param {'opponentName' | 'eventName' | 'battleplan' | 'myFactionId' | 'opponentFactionId' | 'tacticNames'} field
+ * @param {keyof Summary} field Holds a string or an array of strings.
  * @returns {string[]}
  */
 export function listRecentValues(summaries, field) {

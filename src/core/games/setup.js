@@ -17,6 +17,10 @@ import {countCardSlots} from './tactics.js';
 
 export const MAX_ROUND_COUNT = 5;
 export const MAX_OBJECTIVE_COUNT = 8;
+export const MAX_GAME_NOTES_LENGTH = 2000;
+
+/** The longest typed name of an opponent, battleplan, event or tactic. */
+export const MAX_GAME_NAME_LENGTH = 60;
 
 const DEFAULT_OBJECTIVE_COUNT = 6;
 const COPIED_SEASON_FIELDS = [

@@ -25,12 +25,13 @@ export function mapSides(getValue) {
 }
 
 /**
- * Returns what the player reads for a side: "You", the opponent's name or "Opponent".
+ * Returns what the player reads for a side: "You", the opponent's name or `fallbackName`.
  *
  * @param {{opponentName: string}} game A game, its set-up or its summary.
  * @param {Side} side
+ * @param {string} [fallbackName]
  * @returns {string}
  */
-export function getSideName(game, side) {
-    return side === 'me' ? 'You' : game.opponentName.trim() || 'Opponent';
+export function getSideName(game, side, fallbackName = 'Opponent') {
+    return side === 'me' ? 'You' : game.opponentName.trim() || fallbackName;
 }

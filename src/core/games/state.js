@@ -162,3 +162,13 @@ export function deriveGameState(game) {
 export function countPlayedRounds(game) {
     return game.events.reduce((count, {kind, round}) => (kind === 'roundChanged' ? count : Math.max(count, round)), 1);
 }
+
+/**
+ * Returns the rounds that have figures of their own. A manual entry has none.
+ *
+ * @param {GameState} state
+ * @returns {RoundState[]}
+ */
+export function listPlayedRounds({game, rounds}) {
+    return game.isManualEntry ? [] : rounds.slice(0, countPlayedRounds(game));
+}

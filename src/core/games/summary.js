@@ -1,7 +1,7 @@
 import uniq from 'lodash/uniq.js';
 import {calculateReachableScore} from './reachableScore.js';
 import {mapSides, SIDES} from './sides.js';
-import {countPlayedRounds, deriveGameState} from './state.js';
+import {deriveGameState, listPlayedRounds} from './state.js';
 import {countCardSlots, listAchievedRounds, UNNAMED_TACTIC} from './tactics.js';
 
 /** @typedef {import('../ports/apiSchema').Game} Game */
@@ -78,7 +78,7 @@ function listTacticNames({game, rounds}) {
  */
 export function summarizeGame(game) {
     const state = deriveGameState(game);
-    const playedRounds = game.isManualEntry ? [] : state.rounds.slice(0, countPlayedRounds(game));
+    const playedRounds = listPlayedRounds(state);
 
     return {
         status: game.status,

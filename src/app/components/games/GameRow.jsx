@@ -1,12 +1,13 @@
 import {format} from 'date-fns/format';
+import Play from 'lucide-react-native/icons/play';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {FactionEmblem, Row, Span, StatusBadge, Text, Touchable} from 'app/components';
+import {FactionEmblem, Icon, Row, Span, Text, Touchable} from 'app/components';
 import {RecordSyncBadge} from 'app/components/sync/RecordSyncBadge';
 import {useFaction} from 'app/hooks';
 import {SPACING} from 'app/theme';
 import {joinDetails} from 'core/text';
-import {ResultMarker} from './ResultMarker';
+import {RESULT_LABELS, ResultMarker} from './ResultMarker';
 
 /**
  * One game of a history, as a row of a `Card` or `CardSlice`. `onPress` and `onLongPress` receive the summary.
@@ -16,10 +17,21 @@ import {ResultMarker} from './ResultMarker';
 export const GameRow = memo(function GameRowContent({summary, onPress, onLongPress}) {
     const myFaction = useFaction(summary.myFactionId);
     const opponentFaction = useFaction(summary.opponentFactionId);
-    const detail = joinDetails([summary.opponentName, summary.battleplan || summary.eventName]);
+    const detail =
+        joinDetails([summary.opponentName, summary.battleplan || summary.eventName]) || `As ${summary.myFaction}`;
+    const dateText = format(summary.startedAt, 'd MMM');
+    const accessibilityLabel = joinDetails([
+        `vs ${summary.opponentFaction}`,
+        detail,
+        `${summary.me.score}–${summary.opponent.score}`,
+        dateText,
+        RESULT_LABELS[summary.result] ?? 'In progress',
+        summary.conflictOf && 'Other version',
+    ]);
 
     return (
         <Touchable
+            aria-label={accessibilityLabel}
             onPress={() => onPress(summary)}
             onLongPress={onLongPress && (() => onLongPress(summary))}
             style={styles.row}>
@@ -33,7 +45,7 @@ export const GameRow = memo(function GameRowContent({summary, onPress, onLongPre
                     {summary.opponentFaction}
                 </Text>
                 <Text variant="caption" color="textSecondary" numberOfLines={1}>
-                    {detail || `With ${summary.myFaction}`}
+                    {detail}
                 </Text>
                 <RecordSyncBadge summary={summary} />
             </View>
@@ -43,15 +55,13 @@ export const GameRow = memo(function GameRowContent({summary, onPress, onLongPre
                     <Span color="textTertiary">–{summary.opponent.score}</Span>
                 </Text>
                 <Text variant="caption" color="textSecondary">
-                    {format(summary.startedAt, 'd MMM')}
+                    {summary.result ? dateText : `Round ${summary.currentRound}`}
                 </Text>
             </View>
             {summary.result ? (
                 <ResultMarker result={summary.result} />
             ) : (
-                <View>
-                    <StatusBadge label={`R${summary.currentRound}`} tone="accent" />
-                </View>
+                <Icon source={Play} size={24} color="accent" />
             )}
         </Touchable>
     );

@@ -53,7 +53,7 @@ export function LatestGameCard({summary, onPress}) {
                             <RoundDiamonds roundCount={summary.rounds} currentRound={summary.currentRound} />
                         )}
                     </View>
-                    <SideBanner faction={factions.opponent} name={summary.opponentName || 'Them'} />
+                    <SideBanner faction={factions.opponent} name={getSideName(summary, 'opponent', 'Them')} />
                 </View>
                 <Row gap={2} style={styles.bottom}>
                     <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.caption}>

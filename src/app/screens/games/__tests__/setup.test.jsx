@@ -1,0 +1,142 @@
+import {fireEvent, screen, within} from '@testing-library/react-native';
+import {selectSummaries} from 'app/hooks';
+import {createFakeEnvironment} from 'dev/environment.fake';
+import {createSeedList} from 'dev/seed/lists';
+import {addPoints, applySteps, buildGame} from 'dev/testing/gameBuilders';
+import {advanceTime, enterText, pressControl, renderApp} from 'dev/testing/renderApp';
+import {SAMPLE_SNAPSHOT} from 'dev/testing/sampleRules';
+
+const LIST = createSeedList(SAMPLE_SNAPSHOT, createFakeEnvironment(), 'gloamtide-court');
+
+async function openForm(controlName, options) {
+    const {records} = await renderApp(options);
+    await pressControl('Games', 'tab');
+    await pressControl(controlName);
+    return {readSavedGame: () => selectSummaries(records.activeStore.getValue().summariesById.getValue(), 'game')[0]};
+}
+
+async function chooseFaction(fieldLabel, name) {
+    fireEvent.press(within(screen.getByLabelText(fieldLabel)).getByRole('radio', {name}));
+    await advanceTime();
+}
+
+async function chooseBothFactions() {
+    await chooseFaction('Your faction', 'Mosstusk Clans');
+    await chooseFaction('Opponent’s faction', 'Gloamtide Court');
+}
+
+describe('New game', () => {
+    test('two factions start five rounds of open play', async () => {
+        const {readSavedGame} = await openForm('Start a game');
+
+        await chooseBothFactions();
+        await pressControl('Start game');
+
+        expect(readSavedGame()).toMatchObject({myFaction: 'Mosstusk Clans', rounds: 5, seasonId: null});
+    });
+
+    test('a missing faction is named', async () => {
+        await openForm('Start a game');
+
+        await chooseFaction('Your faction', 'Mosstusk Clans');
+        await pressControl('Start game');
+
+        expect(screen.getByText('Add your opponent’s faction first')).toBeOnTheScreen();
+    });
+
+    test('season play is remembered', async () => {
+        await openForm('Start a game');
+
+        await pressControl('Season play', 'radio');
+        await pressControl('Close');
+        await pressControl('Start a game');
+
+        expect(screen.getByRole('radio', {name: 'Season play'})).toBeChecked();
+    });
+
+    test('a list fills in the faction and the cards', async () => {
+        const records = [{id: 'list-1', kind: 'list', body: LIST}];
+        const {readSavedGame} = await openForm('Start a game', {records, preferences: {prefersSeasonPlay: true}});
+
+        await pressControl(/^Your list/);
+        await pressControl(new RegExp(LIST.name));
+        await chooseFaction('Opponent’s faction', 'Mosstusk Clans');
+        await pressControl('Start game');
+
+        expect(readSavedGame()).toMatchObject({listId: 'list-1', myFactionId: 'gloamtide-court'});
+        expect(
+            readSavedGame()
+                .me.cards.map(({id}) => id)
+                .sort(),
+        ).toEqual([...LIST.battleTacticCardIds].sort());
+    });
+
+    test('the dice pick a battleplan of the season', async () => {
+        const {readSavedGame} = await openForm('Start a game', {preferences: {prefersSeasonPlay: true}});
+
+        await chooseBothFactions();
+        await pressControl('Pick a battleplan at random');
+        await pressControl('Start game');
+
+        expect(SAMPLE_SNAPSHOT.seasons[0].battleplans.map(({id}) => id)).toContain(readSavedGame().battleplanId);
+    });
+
+    test('a recent opponent is one tap', async () => {
+        await openForm('New game', {records: [{kind: 'game', body: buildGame({status: 'finished', result: 'draw'})}]});
+
+        await pressControl('Robin');
+
+        expect(screen.getByDisplayValue('Robin')).toBeOnTheScreen();
+    });
+
+    test('closing with typed text asks first', async () => {
+        await openForm('Start a game');
+
+        await enterText('Opponent', 'Sam');
+        await pressControl('Close');
+
+        expect(screen.getByText('Discard this game?')).toBeOnTheScreen();
+    });
+});
+
+test('Edit set-up changes the rounds and keeps the points', async () => {
+    await renderApp({records: [{kind: 'game', body: applySteps(buildGame(), addPoints('me', 3))}]});
+
+    await pressControl('Round 1 of 5');
+    await pressControl(/^Edit set-up/);
+    await pressControl('3', 'radio');
+    await pressControl('Back to the game');
+
+    expect(screen.getByRole('button', {name: 'Round 1 of 3'})).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Your score: 3'})).toBeOnTheScreen();
+});
+
+describe('Add a past game', () => {
+    async function enterGame(myScoreText) {
+        await chooseBothFactions();
+        await enterText('Your score', myScoreText);
+        await enterText('Their score', '55');
+    }
+
+    test('puts the game in the history on its date', async () => {
+        await openForm('Add a past game');
+
+        await enterGame('41');
+        await pressControl(/^Date played/);
+        await pressControl('Previous month');
+        await pressControl(/^15 /, 'radio');
+        await pressControl('Save game');
+
+        expect(screen.getByRole('button', {name: /vs Gloamtide Court.*41–55 · 15 /})).toBeOnTheScreen();
+    });
+
+    test('refuses a score that is not a whole number', async () => {
+        const {readSavedGame} = await openForm('Add a past game');
+
+        await enterGame('4.5');
+        await pressControl('Save game');
+
+        expect(screen.getByText('Enter both scores as whole numbers')).toBeOnTheScreen();
+        expect(readSavedGame()).toBeUndefined();
+    });
+});

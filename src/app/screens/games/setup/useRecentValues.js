@@ -1,0 +1,18 @@
+import {useMemo} from 'react';
+import {useSummaries} from 'app/hooks';
+import {listRecentValues} from 'core/games';
+
+const FIELDS = ['opponentName', 'eventName', 'battleplan', 'myFactionId', 'opponentFactionId'];
+
+/**
+ * Returns what earlier games had in each set-up field, most recent first.
+ *
+ * @returns {Record<'opponentName' | 'eventName' | 'battleplan' | 'myFactionId' | 'opponentFactionId', string[]>}
+ */
+export function useRecentValues() {
+    const summaries = useSummaries('game');
+    return useMemo(
+        () => Object.fromEntries(FIELDS.map((field) => [field, listRecentValues(summaries, field)])),
+        [summaries],
+    );
+}

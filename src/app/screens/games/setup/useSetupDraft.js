@@ -1,0 +1,65 @@
+import {useEffect, useState} from 'react';
+import {showToast} from 'app/components';
+import {useHaptics, usePreference, useRulesManifest} from 'app/hooks';
+import {createGameSetup, getSideSetup, setSeason, SIDES} from 'core/games';
+import {getCurrentSeason} from 'core/rules';
+import {joinNames} from 'core/text';
+
+const FACTION_DESCRIPTIONS = {me: 'your faction', opponent: 'your opponent’s faction'};
+
+/**
+ * @typedef {object} SetupDraft
+ * @property {import('core/games/setup').GameSetup} setup
+ * @property {import('./GameSetupForm').SetupProps['onChange']} changeSetup
+ * @property {(isSeasonPlay: boolean) => void} changeMode Also remembers the choice.
+ * @property {(otherMissingNames?: string[]) => boolean} validateSetup Says what is missing when it returns false.
+ * @property {boolean} showsErrors
+ */
+
+/**
+ * Holds the set-up of a game that is not saved yet. It starts in the remembered mode.
+ *
+ * @param {(hasTypedText: boolean) => void} onTypedTextChange
+ * @param {boolean} [hasOtherText] True when the screen holds typed text outside the set-up.
+ * @returns {SetupDraft}
+ */
+export function useSetupDraft(onTypedTextChange, hasOtherText = false) {
+    const {seasons} = useRulesManifest();
+    const triggerHaptic = useHaptics();
+    const [prefersSeasonPlay, setPrefersSeasonPlay] = usePreference('prefersSeasonPlay', false);
+    const [setup, changeSetup] = useState(() =>
+        setSeason(createGameSetup(), prefersSeasonPlay ? getCurrentSeason(seasons) : null),
+    );
+    const [showsErrors, setShowsErrors] = useState(false);
+    const hasTypedText =
+        hasOtherText || Boolean(setup.opponentName || setup.eventName || (setup.battleplan && !setup.battleplanRules));
+    const listSeason = seasons.find(({id}) => id === setup.myList?.seasonId);
+
+    useEffect(() => onTypedTextChange(hasTypedText), [onTypedTextChange, hasTypedText]);
+
+    useEffect(() => {
+        if (listSeason) {
+            changeSetup((latest) => (latest.season ? setSeason(latest, listSeason) : latest));
+        }
+    }, [listSeason]);
+
+    function changeMode(isSeasonPlay) {
+        setPrefersSeasonPlay(isSeasonPlay);
+        if (isSeasonPlay !== Boolean(setup.season)) {
+            changeSetup((latest) => setSeason(latest, isSeasonPlay ? (listSeason ?? getCurrentSeason(seasons)) : null));
+        }
+    }
+
+    function validateSetup(otherMissingNames = []) {
+        const missingSides = SIDES.filter((side) => !getSideSetup(setup, side).factionId);
+        const missingNames = [...missingSides.map((side) => FACTION_DESCRIPTIONS[side]), ...otherMissingNames];
+        if (missingNames.length > 0) {
+            setShowsErrors(true);
+            triggerHaptic('warning');
+            showToast(`Add ${joinNames(missingNames)} first`);
+        }
+        return missingNames.length === 0;
+    }
+
+    return {setup, changeSetup, changeMode, validateSetup, showsErrors};
+}

@@ -1,0 +1,145 @@
+import times from 'lodash/times.js';
+import Dices from 'lucide-react-native/icons/dices';
+import Flame from 'lucide-react-native/icons/flame';
+import {View} from 'react-native';
+import {Card, Icon, Row, Span, Stepper, Text, Touchable} from 'app/components';
+import {createThemedStyles, SPACING, TARGET_SIZE} from 'app/theme';
+import {adjustPoints, countCardSlots, getResources, SIDES, sumPoints} from 'core/games';
+import {POSSESSIVES} from '../sideWords';
+import {ObjectiveGrid} from './ObjectiveToggles';
+import {ResourceStepper} from './ResourceStepper';
+import {RoundTacticItem} from './RoundTacticItem';
+import {TacticCard} from './TacticCard';
+
+function TotalStepper({tracker: {state, dispatch}, side, category, label}) {
+    return (
+        <Stepper
+            label={label}
+            accessibilityLabel={`${POSSESSIVES[side]} ${label}`}
+            value={sumPoints(state, side, category)}
+            onChange={(_, delta) => dispatch(adjustPoints, {side, category, delta})}
+            style={useStyles().stepper}
+        />
+    );
+}
+
+function FuryFigure({icon, label, value}) {
+    return (
+        <Row gap={4}>
+            <Icon source={icon} size={15} color="warning" />
+            <Text variant="caption" color="textSecondary">
+                {label}{' '}
+                <Span color="textPrimary" font="semiBold">
+                    {value}
+                </Span>
+            </Text>
+        </Row>
+    );
+}
+
+function FuryRow({tracker: {state, openSheet}, side}) {
+    const {furyLevel, rageDice} = getResources(state, side);
+
+    return (
+        <Touchable
+            aria-label={`${POSSESSIVES[side]} fury level: ${furyLevel}, rage dice: ${rageDice}`}
+            onPress={() => openSheet('fury')}
+            style={useStyles().fury}>
+            <FuryFigure icon={Flame} label="Fury" value={furyLevel} />
+            <FuryFigure icon={Dices} label="Rage" value={rageDice} />
+        </Touchable>
+    );
+}
+
+function CardPair({highlightedSide, renderRows}) {
+    const styles = useStyles();
+
+    return (
+        <View style={styles.pair}>
+            {SIDES.map((side) => (
+                <Card key={side} style={[styles.column, side === highlightedSide && styles.highlighted]}>
+                    {renderRows(side)}
+                </Card>
+            ))}
+        </View>
+    );
+}
+
+/**
+ * The Score view: points, objectives, resources and tactics, in one column for each side.
+ *
+ * @param {{tracker: import('./useTracker').Tracker}} props
+ */
+export function ScoreColumns({tracker}) {
+    const styles = useStyles();
+    const {game, activeSide} = tracker.state;
+    const slotCount = countCardSlots(game);
+
+    return (
+        <View style={styles.columns}>
+            <CardPair
+                highlightedSide={activeSide}
+                renderRows={(side) => [
+                    <TotalStepper
+                        key="points"
+                        tracker={tracker}
+                        side={side}
+                        category="objectivePoints"
+                        label="Objective VP"
+                    />,
+                    <ObjectiveGrid key="objectives" tracker={tracker} side={side} />,
+                    <ResourceStepper
+                        key="commands"
+                        tracker={tracker}
+                        side={side}
+                        resource="commandPoints"
+                        label="Command pts"
+                        style={styles.stepper}
+                    />,
+                    game.season?.furyRules && <FuryRow key="fury" tracker={tracker} side={side} />,
+                ]}
+            />
+            {times(slotCount, (slotIndex) => (
+                <CardPair
+                    key={slotIndex}
+                    renderRows={(side) => (
+                        <TacticCard tracker={tracker} slot={{side, slotIndex, round: game.currentRound}} />
+                    )}
+                />
+            ))}
+            {slotCount === 0 && (
+                <CardPair
+                    renderRows={(side) => [
+                        <TotalStepper
+                            key="points"
+                            tracker={tracker}
+                            side={side}
+                            category="tacticPoints"
+                            label="Tactic VP"
+                        />,
+                        <RoundTacticItem
+                            key="tactic"
+                            tracker={tracker}
+                            slot={{side, slotIndex: 0, round: game.currentRound}}
+                        />,
+                    ]}
+                />
+            )}
+        </View>
+    );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+    columns: {flexGrow: 1, gap: 6},
+    pair: {flexGrow: 1, flexDirection: 'row', gap: SPACING.gap},
+    column: {flex: 1},
+    highlighted: {borderColor: colors.accent},
+    stepper: {flexGrow: 1, minHeight: 50, paddingVertical: 3},
+    fury: {
+        minHeight: TARGET_SIZE,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignContent: 'center',
+        justifyContent: 'space-evenly',
+    },
+}));

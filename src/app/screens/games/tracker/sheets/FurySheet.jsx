@@ -1,0 +1,39 @@
+import {StyleSheet, View} from 'react-native';
+import {BottomSheet, Button, Card, Field} from 'app/components';
+import {SPACING} from 'app/theme';
+import {SIDES} from 'core/games';
+import {POSSESSIVES} from '../../sideWords';
+import {ResourceStepper} from '../ResourceStepper';
+
+/**
+ * Both sides' fury level and rage dice, together because one side's dice often change the other's fury.
+ *
+ * @param {import('./TrackerSheet').TrackerSheetProps} props
+ */
+export function FurySheet({tracker, onClose}) {
+    const maxLevel = tracker.state.game.season.furyRules?.maxLevel;
+
+    return (
+        <BottomSheet
+            title="Fury and rage"
+            subtitle="Fury carries over. Each round, it gives you new rage dice."
+            footer={<Button label="Done" flex={1} onPress={onClose} />}
+            onClose={onClose}>
+            <View style={styles.columns}>
+                {SIDES.map((side) => (
+                    <Field key={side} label={`${POSSESSIVES[side]} army`} style={styles.column}>
+                        <Card>
+                            <ResourceStepper tracker={tracker} side={side} resource="furyLevel" max={maxLevel} />
+                            <ResourceStepper tracker={tracker} side={side} resource="rageDice" />
+                        </Card>
+                    </Field>
+                ))}
+            </View>
+        </BottomSheet>
+    );
+}
+
+const styles = StyleSheet.create({
+    columns: {flexDirection: 'row', gap: SPACING.gap},
+    column: {flex: 1},
+});
