@@ -22,7 +22,8 @@ use warhost_server::{
     rules, serve,
 };
 
-const DEFAULT_LOG_FILTER: &str = "warn,warhost_server=info,tower_http=info";
+const DEFAULT_LOG_FILTER: &str =
+    "warn,sqlx::postgres::notice=error,warhost_server=info,tower_http=info";
 
 #[derive(Parser)]
 #[command(version, about)]

@@ -7,14 +7,22 @@ use std::{
     time::Duration,
 };
 
-use sqlx::{PgConnection, postgres::PgListener};
-use tokio::{sync::watch, time::sleep};
+use sqlx::{
+    PgConnection,
+    postgres::{PgListener, PgNotification},
+};
+use tokio::{
+    sync::watch,
+    time::{sleep, timeout},
+};
 use uuid::Uuid;
 
 use crate::AppState;
 
 const CHANNEL: &str = "user_changed";
 const RECONNECT_DELAY: Duration = Duration::from_millis(500);
+const PROBE_INTERVAL: Duration = Duration::from_secs(30);
+const PROBE_TIMEOUT: Duration = Duration::from_secs(10);
 
 /// Wakes the user's sockets on every instance when `transaction` commits.
 pub async fn notify_user(transaction: &mut PgConnection, user_id: Uuid) -> sqlx::Result<()> {
@@ -42,10 +50,24 @@ async fn forward_notifications(state: &AppState) -> anyhow::Result<Infallible> {
     listener.listen(CHANNEL).await?;
     loop {
         state.change_hub.wake_all();
-        // `try_recv` returns `None` after it has reconnected; `recv` would hide that.
-        while let Some(notification) = listener.try_recv().await? {
+        while let Some(notification) = receive_notification(&mut listener).await? {
             state.change_hub.wake_user(notification.payload().parse()?);
         }
+    }
+}
+
+/// Returns `None` after the listener has reconnected, which `PgListener::recv` would hide. A
+/// connection can also die without being closed, so an idle one is probed.
+async fn receive_notification(listener: &mut PgListener) -> anyhow::Result<Option<PgNotification>> {
+    loop {
+        if let Ok(result) = timeout(PROBE_INTERVAL, listener.try_recv()).await {
+            return Ok(result?);
+        }
+        timeout(
+            PROBE_TIMEOUT,
+            sqlx::query("SELECT 1").execute(&mut *listener),
+        )
+        .await??;
     }
 }
 
