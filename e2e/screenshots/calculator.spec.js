@@ -35,6 +35,10 @@ async function submitDice(page, text) {
 test('manual entry', async ({page, launchApp}) => {
     await openCalculator({page, launchApp});
     await captureScreen(page, 'calculator-manual');
+    await tapControl(page, 'Damage: 1');
+    await submitDice(page, '2D3+6');
+    await page.getByRole('group', {name: /mean damage/}).scrollIntoViewIfNeeded();
+    await captureScreen(page, 'calculator-carry-over');
     await tapControl(page, 'Crit (Mortal)', 'checkbox');
     await scrollToHeading(page, 'Against every save');
     await captureScreen(page, 'calculator-modifiers');

@@ -9,6 +9,9 @@ import {Text} from '../Text';
 import {IconButton} from './IconButton';
 import {Touchable} from './Touchable';
 
+/** A longer value, such as `2D6+1`, needs a smaller size to fit in half a card. */
+const MAX_FULL_SIZE_LENGTH = 3;
+
 /**
  * The keys and the value of a stepper, for a value that is not a plain integer. An absent callback disables its key.
  *
@@ -59,7 +62,7 @@ export function StepperKeys({
                 onPress={onPressValue}
                 style={styles.value}>
                 <Text
-                    variant="figure"
+                    variant={valueText.length > MAX_FULL_SIZE_LENGTH ? 'figureSmall' : 'figure'}
                     color={valueColor}
                     isProportional
                     numberOfLines={1}

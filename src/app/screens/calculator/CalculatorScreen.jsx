@@ -20,7 +20,7 @@ import {useCalculator} from './useCalculator';
 /** The scroll offset at which the result card's figures have left the screen. */
 const FIGURES_HEIGHT = 80;
 
-function CalculatorHeader({setup, canSwap, onChange, onBack}) {
+function CalculatorHeader({setup, canSwap, onChange, onBack, onOpenMatchups}) {
     function resetSetup() {
         onChange(DEFAULT_SETUP);
         showToast('Calculator reset', {actionLabel: 'Undo', onAction: () => onChange(setup)});
@@ -35,6 +35,7 @@ function CalculatorHeader({setup, canSwap, onChange, onBack}) {
                     onPress={() => onChange(swapUnits(setup))}
                 />
             )}
+            {onOpenMatchups && <IconButton icon={Grid} accessibilityLabel="Open matchups" onPress={onOpenMatchups} />}
             <IconButton icon={RotateCcw} accessibilityLabel="Reset calculator" onPress={resetSetup} />
         </>
     );
@@ -75,6 +76,7 @@ export function CalculatorScreen({setup, onChange, onBack, onOpenMatchups}) {
                 canSwap={Boolean(attacker.unit && target.unit)}
                 onChange={onChange}
                 onBack={onBack}
+                onOpenMatchups={onOpenMatchups}
             />
             <View style={styles.body}>
                 <ScreenContent

@@ -1,5 +1,6 @@
 import {MAX_MODIFIER} from 'core/damage';
 import {BottomSheet, Button, Card, Section, Stepper, ToggleItem} from 'app/components';
+import {formatMeanDamage} from '../results/resultTexts';
 import {CHARACTERISTIC_LABELS, CharacteristicStepper} from './CharacteristicStepper';
 import {formatModifier} from './modifierChips';
 import {StepperGrid} from './StepperGrid';
@@ -116,7 +117,7 @@ export function ModifierSheet({attackerModifiers, targetModifiers, odds, onChang
     return (
         <BottomSheet
             title="Modifiers"
-            subtitle={odds ? `${odds.meanDamage.toFixed(2)} mean damage` : 'No result'}
+            subtitle={odds ? `${formatMeanDamage(odds.meanDamage)} mean damage` : 'No result'}
             onClose={onClose}
             footer={<Button label="Done" flex={1} onPress={onClose} />}>
             <AttackerModifiers modifiers={attackerModifiers} onChange={(changes) => onChange('attacker', changes)} />

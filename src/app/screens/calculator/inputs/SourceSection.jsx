@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {LoadingState, Notice, Section, SegmentedControl} from 'app/components';
+import {useTextFit} from 'app/hooks/useTextFit';
 import {SPACING} from 'app/theme';
 import {UnitPickerSheet} from '../unitPicker/UnitPickerSheet';
 
@@ -57,6 +58,7 @@ export function SourceSection({
     children,
 }) {
     const [isPicking, setIsPicking] = useState(false);
+    const isControlInHeader = !useTextFit().isNarrow;
     const openPicker = () => setIsPicking(true);
 
     function renderContent() {
@@ -70,20 +72,19 @@ export function SourceSection({
         );
     }
 
+    const sourceControl = (
+        <SegmentedControl
+            accessibilityLabel={`${title} source`}
+            options={SOURCE_OPTIONS}
+            value={setup.source}
+            onChange={(source) => (source === 'warscroll' && !setup.unit ? openPicker() : onChangeSource(source))}
+            style={isControlInHeader && styles.source}
+        />
+    );
+
     return (
-        <Section
-            title={title}
-            trailing={
-                <SegmentedControl
-                    accessibilityLabel={`${title} source`}
-                    options={SOURCE_OPTIONS}
-                    value={setup.source}
-                    onChange={(source) =>
-                        source === 'warscroll' && !setup.unit ? openPicker() : onChangeSource(source)
-                    }
-                    style={styles.source}
-                />
-            }>
+        <Section title={title} trailing={isControlInHeader && sourceControl}>
+            {!isControlInHeader && sourceControl}
             {renderContent()}
             {isPicking && (
                 <UnitPickerSheet

@@ -2,7 +2,8 @@ import {memo, useMemo, useState} from 'react';
 import {Animated, useWindowDimensions, View} from 'react-native';
 import {formatCombatantName, getHealthLeft} from 'core/damage';
 import {Text} from 'app/components';
-import {createThemedStyles, getMaxTextScale, SPACING, useTheme} from 'app/theme';
+import {useTextFit} from 'app/hooks/useTextFit';
+import {createThemedStyles, SPACING} from 'app/theme';
 import {MatchupCell, MatchupLegend} from './MatchupCell';
 
 /** @typedef {import('core/damage/combatants').Combatant} Combatant */
@@ -19,8 +20,8 @@ const ROW_HEIGHT = 46;
  * @returns {{labelWidth: number, columnWidth: number, rowHeight: number, onScroll: Function, headingStyle: object}}
  */
 export function useTableLayout() {
-    const {fontScale, width} = useWindowDimensions();
-    const scale = Math.min(getMaxTextScale('strong'), Math.max(1, fontScale * useTheme().textScale));
+    const {width} = useWindowDimensions();
+    const scale = Math.max(1, useTextFit().scale);
     const [offset] = useState(() => new Animated.Value(0));
 
     return useMemo(

@@ -3,11 +3,12 @@ import {endComparison, formatProbability} from 'core/damage';
 import {joinDetails} from 'core/text';
 import {Card, ChoiceItem, Section, StackedBar, Text} from 'app/components';
 import {ATTACKER_LETTERS} from '../attackerLabels';
+import {formatDamagePer100Points, formatMeanDamage} from './resultTexts';
 
-function describeOdds({destroyProbabilityWithCarryOver, meanDamagePer100Points}) {
+function describeOdds(odds) {
     return joinDetails([
-        `${formatProbability(destroyProbabilityWithCarryOver)} to destroy`,
-        meanDamagePer100Points !== null && `${meanDamagePer100Points.toFixed(2)} per 100 pts`,
+        `${formatProbability(odds.destroyProbabilityWithCarryOver)} to destroy`,
+        formatDamagePer100Points(odds),
     ]);
 }
 
@@ -44,7 +45,7 @@ export function ComparisonSection({setup, attackers, analyses, onChange}) {
                         align="right"
                         isProportional
                         style={styles.meanDamage}>
-                        {odds?.meanDamage.toFixed(2) ?? '–'}
+                        {odds ? formatMeanDamage(odds.meanDamage) : '–'}
                     </Text>
                 }>
                 <StackedBar

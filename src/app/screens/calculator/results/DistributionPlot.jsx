@@ -69,7 +69,7 @@ export function DistributionPlot({odds, width, selectedIndex}) {
                     bar.hasLabel && (
                         <AxisLabel
                             key={index}
-                            color={index === highlightIndex ? 'accent' : undefined}
+                            color={index > 0 && index === highlightIndex ? 'accent' : undefined}
                             style={[styles.damageLabel, {left: bar.x + (bar.width - DAMAGE_LABEL_WIDTH) / 2}]}>
                             {odds.histogram[index].minDamage}
                         </AxisLabel>

@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import {Text} from 'app/components';
 import {createThemedStyles, SPACING} from 'app/theme';
-import {listCasualtyFigures, NOTICES_BY_ERROR_CODE} from './resultTexts';
+import {formatMeanDamage, listCasualtyFigures, NOTICES_BY_ERROR_CODE} from './resultTexts';
 
 function BarFigure({value, label, color}) {
     const styles = useStyles();
@@ -31,7 +31,7 @@ export const ResultBar = memo(function ResultBarContent({analysis: {odds, errorC
         <View aria-hidden style={styles.bar}>
             {odds ? (
                 <>
-                    <BarFigure value={odds.meanDamage.toFixed(2)} label="mean damage" color="accent" />
+                    <BarFigure value={formatMeanDamage(odds.meanDamage)} label="mean damage" color="accent" />
                     {listCasualtyFigures(odds).map(({value, label, qualifier = label}) => (
                         <BarFigure key={qualifier} value={value} label={qualifier} />
                     ))}

@@ -1,34 +1,10 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Dices from 'lucide-react-native/icons/dices';
 import {Card, LoadingState, OutlinedEmblem, Text} from 'app/components';
-import {SPACING} from 'app/theme';
 import {DistributionChart} from './DistributionChart';
-import {BLANK_LINE, listCasualtyFigures, NOTICES_BY_ERROR_CODE} from './resultTexts';
-
-/** The qualifier's line is always present, so that the controls below do not move between two taps. */
-function Figure({value, label, qualifier, isLeading = false}) {
-    return (
-        <View
-            accessible
-            role="group"
-            aria-label={`${value} ${label}${qualifier ? `, ${qualifier}` : ''}`}
-            style={isLeading ? styles.leadingFigure : styles.figure}>
-            <Text
-                variant={isLeading ? 'figureLarge' : 'figure'}
-                color={isLeading ? 'accent' : 'textPrimary'}
-                isProportional>
-                {value}
-            </Text>
-            <Text variant="caption" color="textSecondary">
-                {label}
-            </Text>
-            <Text variant="micro" color="textTertiary">
-                {qualifier ?? BLANK_LINE}
-            </Text>
-        </View>
-    );
-}
+import {ResultFigures} from './ResultFigures';
+import {NOTICES_BY_ERROR_CODE} from './resultTexts';
 
 function NoResult({title, detail, tone}) {
     return (
@@ -53,25 +29,10 @@ export const ResultCard = memo(function ResultCardContent({analysis: {odds, erro
     if (!odds) {
         return isLoading ? <LoadingState /> : <NoResult {...NOTICES_BY_ERROR_CODE[errorCode]} />;
     }
-    const {meanDamage, meanDamagePer100Points} = odds;
 
     return (
         <Card isPadded style={styles.card}>
-            <View style={styles.figures}>
-                <Figure
-                    isLeading
-                    value={meanDamage.toFixed(2)}
-                    label="mean damage"
-                    qualifier={
-                        meanDamagePer100Points === null ? undefined : `${meanDamagePer100Points.toFixed(2)} per 100 pts`
-                    }
-                />
-                <View style={styles.casualties}>
-                    {listCasualtyFigures(odds).map((figure) => (
-                        <Figure key={figure.qualifier ?? figure.label} {...figure} />
-                    ))}
-                </View>
-            </View>
+            <ResultFigures odds={odds} />
             <DistributionChart odds={odds} targetName={targetName} />
         </Card>
     );
@@ -79,16 +40,6 @@ export const ResultCard = memo(function ResultCardContent({analysis: {odds, erro
 
 const styles = StyleSheet.create({
     card: {gap: 0, paddingTop: 4, paddingBottom: 10},
-    // As high as a result, so that the controls below stay under the player's thumb.
+    // As high as a result, so that the controls below keep their position.
     noResult: {minHeight: 292, alignItems: 'center', justifyContent: 'center'},
-    figures: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'flex-end',
-        justifyContent: 'space-between',
-        columnGap: SPACING.gap,
-    },
-    casualties: {flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', columnGap: SPACING.card},
-    leadingFigure: {alignItems: 'flex-start'},
-    figure: {alignItems: 'center'},
 });

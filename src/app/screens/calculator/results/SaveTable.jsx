@@ -7,7 +7,7 @@ import {ATTACKER_LETTERS} from '../attackerLabels';
 import {BLANK_LINE} from './resultTexts';
 
 /** Keeps a figure to about four characters, which is what a column holds. */
-function formatMeanDamage(meanDamage) {
+function formatColumnValue(meanDamage) {
     if (meanDamage === undefined) {
         return '–';
     }
@@ -38,7 +38,7 @@ export const SaveTable = memo(function SaveTableContent({analyses, targetSave}) 
     const styles = useStyles();
 
     function renderSave(save, saveIndex) {
-        const values = analyses.map(({odds}) => formatMeanDamage(odds?.meanDamageBySave[saveIndex]));
+        const values = analyses.map(({odds}) => formatColumnValue(odds?.meanDamageBySave[saveIndex]));
         return (
             <Column
                 key={saveIndex}

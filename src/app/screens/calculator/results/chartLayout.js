@@ -4,7 +4,7 @@ export const PLOT_HEIGHT = 124;
 
 const BAR_GAP = 2;
 const HEADROOM_FACTOR = 1.04;
-const MAX_GRID_LINE_COUNT = 4;
+const MAX_GRID_LINE_COUNT = 5;
 const GRID_STEPS = [1, 2, 5, 10, 20, 25];
 const MIN_LABEL_SPACING = 26;
 const LABEL_SPACING_PER_DIGIT = 10;

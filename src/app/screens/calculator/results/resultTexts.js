@@ -17,6 +17,26 @@ export const NOTICES_BY_ERROR_CODE = {
 };
 
 /**
+ * Returns a mean damage with two decimals, or one from 100 upwards.
+ *
+ * @param {number} meanDamage
+ * @returns {string}
+ */
+export function formatMeanDamage(meanDamage) {
+    return meanDamage.toFixed(meanDamage >= 100 ? 1 : 2);
+}
+
+/**
+ * Returns a caption such as "3.49 per 100 pts".
+ *
+ * @param {import('core/damage/analysis').Odds} odds
+ * @returns {string | null} Null for an attacker without a price.
+ */
+export function formatDamagePer100Points({meanDamagePer100Points}) {
+    return meanDamagePer100Points === null ? null : `${formatMeanDamage(meanDamagePer100Points)} per 100 pts`;
+}
+
+/**
  * Returns the figures beside the mean damage. Models slain appears twice when the two ways of counting it differ.
  *
  * @param {import('core/damage/analysis').Odds} odds
