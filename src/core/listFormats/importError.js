@@ -5,7 +5,7 @@ export const MAX_INPUT_BYTE_COUNT = 200 * 1024;
 export const MAX_INFLATED_BYTE_COUNT = 5 * 1024 * 1024;
 
 /**
- * @typedef {'empty' | 'tooLarge' | 'archiveTooLarge' | 'tooManyUnits' | 'binary' | 'truncated' | 'notAList'
+ * @typedef {'empty' | 'tooLarge' | 'archiveTooLarge' | 'tooManyLines' | 'binary' | 'truncated' | 'notAList'
  *     | 'webAddress' | 'summary' | 'damagedLink' | 'newerLink' | 'unknownFaction' | 'ambiguousFaction'} ImportErrorCode
  */
 
@@ -51,7 +51,7 @@ const DESCRIBERS_BY_CODE = {
         title: 'That archive is too large',
         detail: `It unpacks to more than ${MAX_INFLATED_BYTE_COUNT / 1024 / 1024} MB. Export the list as text instead.`,
     }),
-    tooManyUnits: () => ({
+    tooManyLines: () => ({
         title: 'That list is too long',
         detail: 'It has more units and options than one army can hold.',
     }),

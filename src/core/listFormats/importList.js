@@ -114,7 +114,7 @@ export function listRequiredFactionIds(sourceList, factions) {
  */
 export function importList(sourceList, snapshot, environment, corrections = new Map()) {
     if ((sourceList.entries ?? sourceList.units).length > MAX_ENTRY_COUNT) {
-        throw new ListImportError('tooManyUnits');
+        throw new ListImportError('tooManyLines');
     }
     const factionRules = createFactionRules(snapshot, sourceList.factionId ?? inferFactionId(sourceList, snapshot));
     if (!factionRules) {
@@ -125,7 +125,7 @@ export function importList(sourceList, snapshot, environment, corrections = new 
         : matchParsedList(sourceList, factionRules, {aliases: snapshot.aliases, corrections});
     const unitLineCount = draft.units.length + draft.regimentsOfRenown.length + draft.unmatchedLines.length;
     if (Math.max(unitLineCount, draft.skippedOptions.length) > MAX_UNIT_COUNT) {
-        throw new ListImportError('tooManyUnits');
+        throw new ListImportError('tooManyLines');
     }
 
     const built = buildList(draft, createDraftList(draft, sourceList, factionRules), environment);

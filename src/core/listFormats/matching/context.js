@@ -13,6 +13,8 @@ import {createUnitFinder} from './unitFinder.js';
 
 /** @typedef {import('../reading/parsedList.js').ParsedEntry & {analyzedName: import('./names.js').AnalyzedName}} Entry */
 
+const TRAILING_NOTE_PATTERN = / \([^()]*\)$/;
+
 /**
  * Returns a function that gives the current names for an alias, or none.
  *
@@ -84,7 +86,7 @@ export function createMatchContext(parsedList, factionRules, {aliases, correctio
             const names = [
                 name,
                 ...resolveAlias(name).map(analyzeName),
-                analyzePrintedName(printedName.split(' (')[0]),
+                analyzePrintedName(printedName.replace(TRAILING_NOTE_PATTERN, '')),
             ];
             return uniq(names).flatMap((candidate) => findByName(index, candidate));
         },

@@ -1,4 +1,4 @@
-import {parseEntryLine} from '../reading/textEntries.js';
+import {removeCosts} from '../reading/textEntries.js';
 import {addSkippedOption} from './draft.js';
 import {findNearest, indexNames} from './names.js';
 
@@ -32,7 +32,7 @@ function splitNames(tokens, findOption) {
     const names = [];
     for (let start = 0; start < tokens.length;) {
         let end = Math.min(start + 2 * MAX_INNER_SEPARATOR_COUNT + 1, tokens.length);
-        const readName = () => parseEntryLine(tokens.slice(start, end).join(''), null)[0].name;
+        const readName = () => tokens.slice(start, end).join('');
         while (end > start + 1 && !findOption(readName())) {
             end -= 2;
         }
@@ -44,9 +44,9 @@ function splitNames(tokens, findOption) {
 
 function resolveNames(context, entry, index) {
     const findOption = (name) => chooseSeasonalOption(context.findItems(index, name), context.draft);
-    const names = splitNames(entry.name.split(SEPARATOR_PATTERN), findOption);
+    const wholeName = removeCosts(entry.name);
+    const names = splitNames(wholeName.split(SEPARATOR_PATTERN), findOption);
     const resolvedNames = names.map((name) => ({name, option: findOption(name)}));
-    const wholeName = parseEntryLine(entry.name, null)[0].name;
     return resolvedNames.some(({option}) => option) ? resolvedNames : [{name: wholeName, option: undefined}];
 }
 

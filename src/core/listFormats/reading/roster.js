@@ -20,8 +20,8 @@ const xmlParser = new XMLParser({
 });
 
 /** JSON has `selections: [...]` where the parsed XML has `selections: {selection: ...}`. */
-function getChildren(node, elementName) {
-    const container = node[`${elementName}s`];
+function getChildren(node, elementName, containerName = `${elementName}s`) {
+    const container = node[containerName];
     return (Array.isArray(container) ? container : [container?.[elementName]].flat()).filter(isPlainObject);
 }
 
@@ -45,7 +45,7 @@ function sumSubtreePoints(node, depth = 0) {
 }
 
 function isRegimentLeader(selection) {
-    return getChildren(selection, 'category').some((category) => category.name === 'Regimental Leader');
+    return getChildren(selection, 'category', 'categories').some((category) => category.name === 'Regimental Leader');
 }
 
 function readUnit(selection, position) {

@@ -14,12 +14,13 @@ const BRACKETED_COST_PATTERN = new RegExp(
     String.raw`[([] ?\+?(${NUMBER_SOURCE}) ?(${POINTS_SOURCE})? ?[)\]]( ${POINTS_SOURCE})?`,
     'i',
 );
+const EVERY_BRACKETED_COST_PATTERN = new RegExp(` ?${BRACKETED_COST_PATTERN.source}`, 'gi');
 const TRAILING_COST_PATTERN = new RegExp(String.raw` (?:(${NUMBER_SOURCE}) ?${POINTS_SOURCE}|(\d{1,3}0))$`, 'i');
 const LEADING_COUNT_PATTERN = /^(\d{1,3})(?: ?[x×])? /i;
 const TRAILING_COUNT_PATTERN = / [x×] ?(\d{1,3})$/i;
 const TRAILING_PUNCTUATION_PATTERN = /[ \p{Pd}−:,;]{1,3}$/u;
 const INLINE_MARKER_PATTERN = / ?[([](general|reinforced|legends)[)\]]/gi;
-const INLINE_SEPARATOR_PATTERN = /[•·*|;[\]]|(?:^| )[\p{Pd}−] |^[,:]/u;
+const INLINE_SEPARATOR_PATTERN = /[•·*|;[\]]|(?:^| )[\p{Pd}−] (?!\()|^[,:]/u;
 const LETTER_PATTERN = /\p{L}/u;
 
 /**
@@ -30,6 +31,16 @@ const LETTER_PATTERN = /\p{L}/u;
  */
 export function parseNumber(text) {
     return Number(text.replace(/\D/g, ''));
+}
+
+/**
+ * Removes every cost in brackets from a line that names several options.
+ *
+ * @param {string} text
+ * @returns {string}
+ */
+export function removeCosts(text) {
+    return text.replace(EVERY_BRACKETED_COST_PATTERN, '');
 }
 
 function splitAtCost(text) {
@@ -67,7 +78,7 @@ function parseEntry(content, fields) {
  * Parses a line that names something, such as `- 20 x Name (300) • Reinforced`.
  *
  * @param {string} text
- * @param {number | null} lineNumber
+ * @param {number} lineNumber
  * @returns {import('./parsedList.js').ParsedEntry[]} The line's own entry, then one for each inline detail.
  */
 export function parseEntryLine(text, lineNumber) {

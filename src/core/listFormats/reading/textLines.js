@@ -1,3 +1,4 @@
+import {ListImportError} from '../importError.js';
 import {createEntry, findOptionKind, findSeasonId, MAX_ENTRY_LENGTH} from './parsedList.js';
 import {NUMBER_SOURCE, parseEntryLine, parseNumber, POINTS_SOURCE} from './textEntries.js';
 
@@ -9,6 +10,9 @@ import {NUMBER_SOURCE, parseEntryLine, parseNumber, POINTS_SOURCE} from './textE
  * @property {import('./parsedList.js').ParsedEntry[]} [entries]
  * @property {import('./parsedList.js').ParsedEntry['section']} [section] Of a heading.
  */
+
+/** The largest input has about 8,000 lines of ordinary lists. */
+const MAX_LINE_COUNT = 10000;
 
 const LINE_BREAK_PATTERN = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const INVISIBLE_PATTERN = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
@@ -150,15 +154,21 @@ function classifyLine(fullText, lineNumber, findFaction) {
  * @param {string} text
  * @param {(name: string) => {id: string, name: string} | undefined} findFaction
  * @returns {TextLine[]}
+ * @throws {ListImportError}
  */
 export function readTextLines(text, findFaction) {
-    return text
+    const numberedLines = text
         .normalize('NFC')
         .replace(INVISIBLE_PATTERN, '')
         .replace(/[\uFF01-\uFF5E]/g, (fullWidthCharacter) => fullWidthCharacter.normalize('NFKC'))
         .split(LINE_BREAK_PATTERN)
-        .flatMap((rawLine, index) => {
-            const line = rawLine && cleanLine(rawLine);
-            return CONTENT_PATTERN.test(line) ? classifyLine(line, index + 1, findFaction) : [];
-        });
+        .map((rawLine, index) => ({rawLine, lineNumber: index + 1}))
+        .filter(({rawLine}) => CONTENT_PATTERN.test(rawLine));
+    if (numberedLines.length > MAX_LINE_COUNT) {
+        throw new ListImportError('tooManyLines');
+    }
+    return numberedLines.flatMap(({rawLine, lineNumber}) => {
+        const line = cleanLine(rawLine);
+        return line ? classifyLine(line, lineNumber, findFaction) : [];
+    });
 }
