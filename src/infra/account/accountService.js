@@ -46,7 +46,10 @@ export function createAccountService({apiClient, storage, lifecycle, sessionStor
     async function getLinkRequest() {
         const user = sessionStore.session.getValue()?.user;
         const storedRequest = decodeValue(await storage.getItem(LINK_REQUEST_KEY));
-        return storedRequest ?? (user ? {email: user.email, purpose: 'verification'} : null);
+        if (storedRequest || !user) {
+            return storedRequest;
+        }
+        return {email: user.email, purpose: user.isEmailVerified ? 'signIn' : 'verification'};
     }
 
     function redeemMagicLink({email, token}) {

@@ -52,9 +52,15 @@ export function createUserRefresher({sessionStore, entitlement, environment}) {
 
     async function refreshUser(client) {
         await submitPurchase(client);
-        if (isUserStale) {
-            await sessionStore.updateUser(await client.sendRequest({url: '/me'}));
+        if (!isUserStale) {
+            return;
+        }
+        const sessionAtRequest = sessionStore.session.getValue();
+        const user = await client.sendRequest({url: '/me'});
+        // A magic link that was redeemed during the request is more recent than its response.
+        if (sessionStore.session.getValue() === sessionAtRequest) {
             isUserStale = false;
+            await sessionStore.updateUser(user);
         }
     }
 

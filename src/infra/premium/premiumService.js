@@ -20,7 +20,7 @@ export function createPremiumService({apiClient, billing, environment, storage, 
         entitlement,
         session: sessionStore.session,
         environment,
-        onExpiry: refreshStatus,
+        onExpiry: handleExpiry,
     });
     const refusalCount = createObservable(0);
 
@@ -52,6 +52,12 @@ export function createPremiumService({apiClient, billing, environment, storage, 
         entitlementStore.refreshEntitlement();
         userRefresher.invalidateUser();
         refreshAccount();
+    }
+
+    /** Sending the purchase again makes the server look for a renewal now, rather than at its next scheduled check. */
+    function handleExpiry() {
+        userRefresher.invalidatePurchase();
+        refreshStatus();
     }
 
     return {

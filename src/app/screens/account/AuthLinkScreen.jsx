@@ -1,5 +1,6 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
+import {ActivityIndicator} from 'react-native';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import Mail from 'lucide-react-native/icons/mail';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
@@ -7,6 +8,7 @@ import {validateEmail} from 'core/account';
 import {Button, EmptyState, PendingScreen, Screen, ScreenContent, ScreenHeader} from 'app/components';
 import {describeFailure, FailureNotice} from 'app/components/account/FailureNotice';
 import {useServices} from 'app/hooks';
+import {useTheme} from 'app/theme';
 import {EmailField} from './forms/CredentialFields';
 import {FormActions, FormScreen} from './forms/FormScreen';
 import {useAccountForm} from './forms/useAccountForm';
@@ -79,6 +81,7 @@ function RedemptionFailure({error, linkRequest, onRetry, onLinkSent, onChangeEma
 
 function AutomaticRedemption({token, linkRequest, onSignedIn, onClose, ...failureProps}) {
     const {account} = useServices();
+    const {colors} = useTheme();
     const {email, purpose} = linkRequest;
     const {
         mutate: redeemLink,
@@ -101,7 +104,7 @@ function AutomaticRedemption({token, linkRequest, onSignedIn, onClose, ...failur
                     <RedemptionFailure error={error} linkRequest={linkRequest} onRetry={redeemLink} {...failureProps} />
                 ) : (
                     <EmptyState icon={WandSparkles} title="Signing you in" message={email}>
-                        <Button label="Signing in" variant="text" isBusy />
+                        <ActivityIndicator color={colors.accent} />
                     </EmptyState>
                 )}
             </ScreenContent>

@@ -125,6 +125,16 @@ describe('with a session', () => {
         expect(device.session.getValue().user).toMatchObject({isEmailVerified: true, hasPassword: true});
     });
 
+    test('a slow response from /me does not undo a redemption', async () => {
+        const redeemLink = () =>
+            device.account.redeemMagicLink({email: EMAIL, token: server.listMailedTokens(EMAIL)[0]});
+        interceptRequest(device, 'GET /me', (forwardRequest) => forwardRequest().finally(redeemLink));
+
+        await device.runCycle();
+
+        expect(device.session.getValue().user.isEmailVerified).toBe(true);
+    });
+
     test('sign-out revokes the token', async () => {
         const client = await device.getAuthorizedClient();
 
