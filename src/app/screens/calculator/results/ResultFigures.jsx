@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Text} from 'app/components';
 import {useTextFit} from 'app/hooks/useTextFit';
 import {SPACING} from 'app/theme';
