@@ -66,7 +66,7 @@ test('season set-up and the first round', async ({page, launchApp}) => {
 });
 
 test('season play', async ({page, launchApp}) => {
-    await launchApp({records: [createGameRecord({round: 3})]});
+    await launchApp({records: [createGameRecord({round: 3, seed: 5})]});
     await captureScreen(page, 'tracker');
     await page
         .getByRole('button', {name: /^Their card/})
@@ -123,7 +123,7 @@ test('long names in a mirror match', async ({page, launchApp}) => {
 });
 
 test('game end', async ({page, launchApp}) => {
-    await launchApp({records: [createGameRecord({}, {status: 'inProgress', result: null})]});
+    await launchApp({records: [createGameRecord({seed: 2}, {status: 'inProgress', result: null})]});
     await tapControl(page, 'See result');
     await captureScreen(page, 'game-end');
     await scrollToText(page, /^Result$/);

@@ -1,7 +1,6 @@
 import {distance} from 'fastest-levenshtein';
 import countBy from 'lodash/countBy.js';
 import groupBy from 'lodash/groupBy.js';
-import memoize from 'lodash/memoize.js';
 import minBy from 'lodash/minBy.js';
 import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
@@ -19,6 +18,17 @@ const SEARCHED_FIELDS = ['opponentName', 'opponentFaction', 'myFaction', 'battle
 
 function compareByStart(first, second) {
     return Number(first.startedAt < second.startedAt) - Number(first.startedAt > second.startedAt);
+}
+
+/** Thousands of games share a few dozen names, so the matcher tests each name once. */
+function createWordMatcher(word) {
+    const resultsByName = new Map([[null, false]]);
+    return (name) => {
+        if (!resultsByName.has(name)) {
+            resultsByName.set(name, normalizeName(name).includes(word));
+        }
+        return resultsByName.get(name);
+    };
 }
 
 function getMonthKey({startedAt}) {
@@ -58,14 +68,12 @@ export function findLatestGame(summaries) {
  */
 export function filterGames(summaries, query, filters) {
     const requiredEntries = Object.entries(filters).filter(([, value]) => value !== undefined);
-    const words = normalizeName(query).split(' ').filter(Boolean);
-    // Thousands of games share a few dozen names, so each is normalised once.
-    const normalizeOnce = memoize((name) => normalizeName(name ?? ''));
+    const wordMatchers = normalizeName(query).split(' ').filter(Boolean).map(createWordMatcher);
 
     return summaries.filter(
         (summary) =>
             requiredEntries.every(([field, value]) => summary[field] === value) &&
-            words.every((word) => SEARCHED_FIELDS.some((field) => normalizeOnce(summary[field]).includes(word))),
+            wordMatchers.every((matchesWord) => SEARCHED_FIELDS.some((field) => matchesWord(summary[field]))),
     );
 }
 

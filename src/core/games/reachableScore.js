@@ -15,7 +15,8 @@ function listRemainingStageCounts(state, side, beforeRound) {
     }
     return times(countCardSlots(state.game), (slotIndex) => {
         const stageCount = armies[side].cards[slotIndex]?.tactics.length ?? season.stageNames.length;
-        return stageCount - listAchievedRounds(state, {side, slotIndex}).filter((round) => round < beforeRound).length;
+        const achievedRounds = listAchievedRounds(state, {side, slotIndex}).filter((round) => round < beforeRound);
+        return Math.max(0, stageCount - achievedRounds.length);
     });
 }
 

@@ -49,7 +49,15 @@ function summarizeSide(state, playedRounds, side) {
         declinedRounds: playedRounds.filter(({decliningSide}) => decliningSide === side).map(({round}) => round),
         dropCount: dropCount || null,
         cards: cards.flatMap((card, slotIndex) =>
-            card ? [{id: card.id, name: card.name, achievedRounds: listAchievedRounds(state, {side, slotIndex})}] : [],
+            card
+                ? [
+                      {
+                          id: card.id,
+                          name: card.name,
+                          achievedRounds: listAchievedRounds(state, {side, slotIndex}).slice(0, card.tactics.length),
+                      },
+                  ]
+                : [],
         ),
     };
 }

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {FactionEmblem, Icon, Row, Span, Text, Touchable} from 'app/components';
 import {RecordSyncBadge} from 'app/components/sync/RecordSyncBadge';
 import {useFaction} from 'app/hooks';
+import {useIsNarrowLayout} from 'app/hooks/useIsNarrowLayout';
 import {SPACING} from 'app/theme';
 import {joinDetails} from 'core/text';
 import {RESULT_LABELS, ResultMarker} from './ResultMarker';
@@ -15,6 +16,7 @@ import {RESULT_LABELS, ResultMarker} from './ResultMarker';
  * @type {React.FC<{summary: import('core/games/history').Summary, onPress: Function, onLongPress?: Function}>}
  */
 export const GameRow = memo(function GameRowContent({summary, onPress, onLongPress}) {
+    const isNarrow = useIsNarrowLayout();
     const myFaction = useFaction(summary.myFactionId);
     const opponentFaction = useFaction(summary.opponentFactionId);
     const detail =
@@ -36,12 +38,12 @@ export const GameRow = memo(function GameRowContent({summary, onPress, onLongPre
             onLongPress={onLongPress && (() => onLongPress(summary))}
             style={styles.row}>
             <Row gap={1}>
-                <FactionEmblem faction={myFaction} width={26} />
+                {!isNarrow && <FactionEmblem faction={myFaction} width={26} />}
                 <FactionEmblem faction={opponentFaction} width={34} />
             </Row>
             <View style={styles.names}>
                 <Text variant="strong" numberOfLines={2}>
-                    <Span color="textTertiary">vs </Span>
+                    {!isNarrow && <Span color="textTertiary">vs </Span>}
                     {summary.opponentFaction}
                 </Text>
                 <Text variant="caption" color="textSecondary" numberOfLines={1}>

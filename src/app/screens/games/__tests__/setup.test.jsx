@@ -1,4 +1,5 @@
-import {fireEvent, screen, within} from '@testing-library/react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import times from 'lodash/times.js';
 import {selectSummaries} from 'app/hooks';
 import {createFakeEnvironment} from 'dev/environment.fake';
 import {createSeedList} from 'dev/seed/lists';
@@ -33,6 +34,39 @@ describe('New game', () => {
         await pressControl('Start game');
 
         expect(readSavedGame()).toMatchObject({myFaction: 'Mosstusk Clans', rounds: 5, seasonId: null});
+    });
+
+    test('a double tap starts one game', async () => {
+        await openForm('Start a game');
+        await chooseBothFactions();
+        const startButton = screen.getByRole('button', {name: 'Start game'});
+
+        act(() => times(2, () => fireEvent.press(startButton)));
+        await advanceTime();
+        await pressControl('Leave the tracker');
+
+        expect(screen.getAllByRole('button', {name: /vs Gloamtide Court/})).toHaveLength(1);
+    });
+
+    test('Play on a list chooses that list', async () => {
+        await renderApp({records: [{kind: 'list', body: LIST}]});
+
+        await pressControl(new RegExp(LIST.name));
+        await pressControl('Play');
+
+        expect(screen.getByRole('button', {name: `Your list · optional: ${LIST.name}`})).toBeOnTheScreen();
+    });
+
+    test('a saved list for the opponent chooses their faction', async () => {
+        await openForm('Start a game', {records: [{kind: 'list', body: LIST}]});
+
+        await pressControl(/^Their list/);
+        await pressControl('Use a saved list');
+        await pressControl(new RegExp(LIST.name));
+
+        expect(
+            within(screen.getByLabelText('Opponent’s faction')).getByRole('radio', {name: 'Gloamtide Court'}),
+        ).toBeChecked();
     });
 
     test('a missing faction is named', async () => {
@@ -109,6 +143,40 @@ test('Edit set-up changes the rounds and keeps the points', async () => {
 
     expect(screen.getByRole('button', {name: 'Round 1 of 3'})).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Your score: 3'})).toBeOnTheScreen();
+});
+
+describe('importing their list', () => {
+    async function importList() {
+        await pressControl(/^Their list/);
+        await pressControl(/^Paste text/);
+        await enterText('List text', 'Mosstusk Clans\nTusk Chief (130 points)');
+        await pressControl('Preview import');
+        await pressControl('Use as opponent’s list');
+    }
+
+    function getOpponentFactionTile() {
+        return within(screen.getByLabelText('Opponent’s faction')).getByRole('radio', {name: 'Mosstusk Clans'});
+    }
+
+    test('returns to New game with their faction, and keeps what was typed', async () => {
+        await openForm('Start a game', {isPremium: true});
+        await enterText('Opponent', 'Sam');
+
+        await importList();
+
+        expect(getOpponentFactionTile()).toBeChecked();
+        expect(screen.getByDisplayValue('Sam')).toBeOnTheScreen();
+    });
+
+    test('returns to Edit set-up with their faction', async () => {
+        await renderApp({records: [{kind: 'game', body: buildGame()}], isPremium: true});
+        await pressControl('Round 1 of 5');
+        await pressControl(/^Edit set-up/);
+
+        await importList();
+
+        expect(getOpponentFactionTile()).toBeChecked();
+    });
 });
 
 describe('Add a past game', () => {

@@ -4,6 +4,7 @@ import {useMemo, useState} from 'react';
 import {Button, Notice, RecordLoader, Screen, ScreenContent, ScreenFooter, Section, showToast} from 'app/components';
 import {ConflictNotice} from 'app/components/sync/ConflictNotice';
 import {useHaptics, useRecordActions, useServices} from 'app/hooks';
+import {useIsNarrowLayout} from 'app/hooks/useIsNarrowLayout';
 import {deriveGameState, deriveOutcome, describeLead, finishGame, formatGameReport, listPlayedRounds} from 'core/games';
 import {DeleteGameSheet} from '../DeleteGameSheet';
 import {RoundLog} from '../RoundLog';
@@ -25,6 +26,7 @@ export function GameReport({record, onBack, onGameClosed}) {
     const {environment, shareSheet} = useServices();
     const {editRecord} = useRecordActions();
     const triggerHaptic = useHaptics();
+    const isNarrow = useIsNarrowLayout();
     const [draftEnding, setDraftEnding] = useState({endReason: 'completed', result: null});
     const [isDeleting, setIsDeleting] = useState(false);
     const game = record.body;
@@ -61,7 +63,7 @@ export function GameReport({record, onBack, onGameClosed}) {
                     />
                 )}
                 {playedRounds.length > 0 && (
-                    <Section title="Round by round" caption={describeLead(state)}>
+                    <Section title={isNarrow ? 'Rounds' : 'Round by round'} caption={describeLead(state)}>
                         <ScoreChart state={state} rounds={playedRounds} />
                     </Section>
                 )}

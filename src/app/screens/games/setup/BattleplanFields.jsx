@@ -4,6 +4,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Card, Icon, IconButton, OptionSheet, SelectField, Stepper} from 'app/components';
+import {useIsNarrowLayout} from 'app/hooks/useIsNarrowLayout';
 import {SPACING} from 'app/theme';
 import {listObjectives, MAX_OBJECTIVE_COUNT, setBattleplan} from 'core/games';
 import {formatCount} from 'core/text';
@@ -44,6 +45,7 @@ export function BattleplanFields(props) {
     const {setup, onChange} = props;
     const {battleplanRules} = setup;
     const battleplans = useSeasonRules(setup)?.battleplans ?? [];
+    const isNarrow = useIsNarrowLayout();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const [hasChosenTyping, setHasChosenTyping] = useState(setup.battleplan !== '');
     const isTyped = !battleplanRules && (hasChosenTyping || setup.battleplan !== '');
@@ -70,7 +72,7 @@ export function BattleplanFields(props) {
                 <SelectField
                     label="Battleplan"
                     valueText={isTyped ? TYPED_OPTION.label : setup.battleplan}
-                    detail={battleplanRules && describeObjectives(battleplanRules)}
+                    detail={battleplanRules && !isNarrow && describeObjectives(battleplanRules)}
                     leading={<Icon source={MapIcon} size={18} />}
                     onPress={() => setIsSheetOpen(true)}
                     style={styles.select}

@@ -38,7 +38,7 @@ export function GameSetupForm({setup, onChange, onImportList, showsErrors = fals
                     onChange={(rounds) => onChange((latest) => ({...latest, rounds}))}
                 />
             </Field>
-            <NameField {...fieldProps} field="eventName" label="Event · optional" placeholder="League or event">
+            <NameField {...fieldProps} field="eventName" label="Event · optional" placeholder="Name">
                 {setup.season && <SeasonField setup={setup} onChange={onChange} />}
             </NameField>
         </>

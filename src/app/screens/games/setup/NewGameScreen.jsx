@@ -26,7 +26,7 @@ const MODE_OPTIONS = [
 export function NewGameScreen({listId, opponentList, onStarted, onImportList, onTypedTextChange, onClose}) {
     const {environment} = useServices();
     const {createRecord} = useRecordActions();
-    const {setup, changeSetup, changeMode, validateSetup, showsErrors} = useSetupDraft(onTypedTextChange);
+    const {setup, changeSetup, changeMode, submitSetup, showsErrors} = useSetupDraft(onTypedTextChange);
     const chooseList = useListChoice(changeSetup);
 
     useEffect(() => {
@@ -42,9 +42,7 @@ export function NewGameScreen({listId, opponentList, onStarted, onImportList, on
     }, [chooseList, opponentList]);
 
     function handleStart() {
-        if (validateSetup()) {
-            onStarted(createRecord('game', startGame(setup, environment)));
-        }
+        submitSetup(() => onStarted(createRecord('game', startGame(setup, environment))));
     }
 
     return (

@@ -40,7 +40,7 @@ export function PastGameScreen({onSaved, onTypedTextChange, onClose}) {
     const [date, setDate] = useState(now);
     const [scoreTexts, setScoreTexts] = useState({me: '', opponent: ''});
     const [result, setResult] = useState(null);
-    const {setup, changeSetup, validateSetup, showsErrors} = useSetupDraft(
+    const {setup, changeSetup, submitSetup, showsErrors} = useSetupDraft(
         onTypedTextChange,
         Boolean(scoreTexts.me || scoreTexts.opponent),
     );
@@ -49,12 +49,10 @@ export function PastGameScreen({onSaved, onTypedTextChange, onClose}) {
     const areScoresValid = SIDES.every((side) => SCORE_PATTERN.test(scoreTexts[side]));
 
     function saveGame() {
-        if (validateSetup(areScoresValid ? [] : ['both scores'])) {
-            createRecord('game', createPastGame(setup, {scores, result, playedAt: date.toISOString()}, environment));
-            triggerHaptic('success');
-            showToast('Game added');
-            onSaved();
-        }
+        createRecord('game', createPastGame(setup, {scores, result, playedAt: date.toISOString()}, environment));
+        triggerHaptic('success');
+        showToast('Game added');
+        onSaved();
     }
 
     return (
@@ -101,7 +99,12 @@ export function PastGameScreen({onSaved, onTypedTextChange, onClose}) {
                 <NameField {...fieldProps} field="eventName" label="Event · optional" placeholder="League or event" />
             </ScreenContent>
             <ScreenFooter>
-                <Button label="Save game" icon={Check} flex={1} onPress={saveGame} />
+                <Button
+                    label="Save game"
+                    icon={Check}
+                    flex={1}
+                    onPress={() => submitSetup(saveGame, areScoresValid ? [] : ['both scores'])}
+                />
             </ScreenFooter>
         </Screen>
     );

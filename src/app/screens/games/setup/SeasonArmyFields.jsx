@@ -82,8 +82,8 @@ export function SeasonArmyFields({setup, onChange}) {
                         key={side}
                         label={`${POSSESSIVES[side]} army`}
                         valueText={joinDetails([
-                            setup.armies[side].dropCount > 0 && formatCount(setup.armies[side].dropCount, 'drop'),
                             `${calculateStartingCommandPoints(setup, side)} CP`,
+                            setup.armies[side].dropCount > 0 && formatCount(setup.armies[side].dropCount, 'drop'),
                         ])}
                         onPress={() => setSheet({Component: ArmySheet, side})}
                     />

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {showToast} from 'app/components';
 import {useHaptics, usePreference, useRulesManifest} from 'app/hooks';
 import {createGameSetup, getSideSetup, setSeason, SIDES} from 'core/games';
@@ -12,7 +12,8 @@ const FACTION_DESCRIPTIONS = {me: 'your faction', opponent: 'your opponent’s f
  * @property {import('core/games/setup').GameSetup} setup
  * @property {import('./GameSetupForm').SetupProps['onChange']} changeSetup
  * @property {(isSeasonPlay: boolean) => void} changeMode Also remembers the choice.
- * @property {(otherMissingNames?: string[]) => boolean} validateSetup Says what is missing when it returns false.
+ * @property {(saveGame: () => void, otherMissingNames?: string[]) => void} submitSetup Says what is missing, or else
+ *     calls `saveGame`, only once even after a double tap.
  * @property {boolean} showsErrors
  */
 
@@ -31,6 +32,7 @@ export function useSetupDraft(onTypedTextChange, hasOtherText = false) {
         setSeason(createGameSetup(), prefersSeasonPlay ? getCurrentSeason(seasons) : null),
     );
     const [showsErrors, setShowsErrors] = useState(false);
+    const isSubmitted = useRef(false);
     const hasTypedText =
         hasOtherText || Boolean(setup.opponentName || setup.eventName || (setup.battleplan && !setup.battleplanRules));
     const listSeason = seasons.find(({id}) => id === setup.myList?.seasonId);
@@ -50,16 +52,18 @@ export function useSetupDraft(onTypedTextChange, hasOtherText = false) {
         }
     }
 
-    function validateSetup(otherMissingNames = []) {
+    function submitSetup(saveGame, otherMissingNames = []) {
         const missingSides = SIDES.filter((side) => !getSideSetup(setup, side).factionId);
         const missingNames = [...missingSides.map((side) => FACTION_DESCRIPTIONS[side]), ...otherMissingNames];
         if (missingNames.length > 0) {
             setShowsErrors(true);
             triggerHaptic('warning');
             showToast(`Add ${joinNames(missingNames)} first`);
+        } else if (!isSubmitted.current) {
+            isSubmitted.current = true;
+            saveGame();
         }
-        return missingNames.length === 0;
     }
 
-    return {setup, changeSetup, changeMode, validateSetup, showsErrors};
+    return {setup, changeSetup, changeMode, submitSetup, showsErrors};
 }

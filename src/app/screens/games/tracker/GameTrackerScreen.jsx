@@ -35,7 +35,7 @@ function GameTracker({record, onBack, onEndGame, onEditSetup}) {
             </ScreenContent>
             <LastActionLine undo={undo} onPress={() => tracker.openSheet('log')} />
             <ScreenFooter style={styles.footer}>
-                <UndoButton undo={undo} isCompact={isCompact} />
+                <UndoButton undo={undo} />
                 <NextStepButton tracker={tracker} onEndGame={onEndGame} />
             </ScreenFooter>
             <TrackerSheet tracker={tracker} />

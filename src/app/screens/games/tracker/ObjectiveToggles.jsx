@@ -1,5 +1,6 @@
 import chunk from 'lodash/chunk.js';
 import countBy from 'lodash/countBy.js';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {Text, Touchable} from 'app/components';
 import {useElementSize, useHaptics} from 'app/hooks';
@@ -21,10 +22,9 @@ function abbreviateObjective({index, name, isNamed}) {
         : String(index + 1);
 }
 
-function ObjectiveToggle({tracker: {state, dispatch}, side, objective}) {
+const ObjectiveToggle = memo(function ObjectiveToggleContent({dispatch, side, control, ...objective}) {
     const styles = useStyles();
     const triggerHaptic = useHaptics();
-    const control = getObjectiveControl(state, side, objective.index);
 
     function handlePress() {
         triggerHaptic('light');
@@ -46,7 +46,7 @@ function ObjectiveToggle({tracker: {state, dispatch}, side, objective}) {
             </View>
         </Touchable>
     );
-}
+});
 
 /**
  * One side's objective toggles, in even rows. Where there is room, a caption counts the held and contested ones.
@@ -69,7 +69,13 @@ export function ObjectiveGrid({tracker, side, hasCaption = true}) {
             {chunk(objectives, Math.ceil(objectives.length / rowCount)).map((row, rowIndex) => (
                 <View key={rowIndex} style={styles.row}>
                     {row.map((objective) => (
-                        <ObjectiveToggle key={objective.index} tracker={tracker} side={side} objective={objective} />
+                        <ObjectiveToggle
+                            key={objective.index}
+                            {...objective}
+                            side={side}
+                            control={getObjectiveControl(tracker.state, side, objective.index)}
+                            dispatch={tracker.dispatch}
+                        />
                     ))}
                 </View>
             ))}

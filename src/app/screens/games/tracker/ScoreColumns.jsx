@@ -1,6 +1,7 @@
 import times from 'lodash/times.js';
 import Dices from 'lucide-react-native/icons/dices';
 import Flame from 'lucide-react-native/icons/flame';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {Card, Icon, Row, Span, Stepper, Text, Touchable} from 'app/components';
 import {createThemedStyles, SPACING, TARGET_SIZE} from 'app/theme';
@@ -11,17 +12,17 @@ import {ResourceStepper} from './ResourceStepper';
 import {RoundTacticItem} from './RoundTacticItem';
 import {TacticCard} from './TacticCard';
 
-function TotalStepper({tracker: {state, dispatch}, side, category, label}) {
+const TotalStepper = memo(function TotalStepperContent({dispatch, side, category, label, value}) {
     return (
         <Stepper
             label={label}
             accessibilityLabel={`${POSSESSIVES[side]} ${label}`}
-            value={sumPoints(state, side, category)}
+            value={value}
             onChange={(_, delta) => dispatch(adjustPoints, {side, category, delta})}
             style={useStyles().stepper}
         />
     );
-}
+});
 
 function FuryFigure({icon, label, value}) {
     return (
@@ -72,25 +73,34 @@ function CardPair({highlightedSide, renderRows}) {
  */
 export function ScoreColumns({tracker}) {
     const styles = useStyles();
-    const {game, activeSide} = tracker.state;
+    const {state, dispatch} = tracker;
+    const {game, activeSide} = state;
     const slotCount = countCardSlots(game);
+
+    function renderTotal(side, category, label) {
+        return (
+            <TotalStepper
+                key={category}
+                dispatch={dispatch}
+                side={side}
+                category={category}
+                label={label}
+                value={sumPoints(state, side, category)}
+            />
+        );
+    }
 
     return (
         <View style={styles.columns}>
             <CardPair
                 highlightedSide={activeSide}
                 renderRows={(side) => [
-                    <TotalStepper
-                        key="points"
-                        tracker={tracker}
-                        side={side}
-                        category="objectivePoints"
-                        label="Objective VP"
-                    />,
+                    renderTotal(side, 'objectivePoints', 'Objective VP'),
                     <ObjectiveGrid key="objectives" tracker={tracker} side={side} />,
                     <ResourceStepper
                         key="commands"
-                        tracker={tracker}
+                        dispatch={dispatch}
+                        value={getResources(state, side).commandPoints}
                         side={side}
                         resource="commandPoints"
                         label="Command pts"
@@ -110,13 +120,7 @@ export function ScoreColumns({tracker}) {
             {slotCount === 0 && (
                 <CardPair
                     renderRows={(side) => [
-                        <TotalStepper
-                            key="points"
-                            tracker={tracker}
-                            side={side}
-                            category="tacticPoints"
-                            label="Tactic VP"
-                        />,
+                        renderTotal(side, 'tacticPoints', 'Tactic VP'),
                         <RoundTacticItem
                             key="tactic"
                             tracker={tracker}

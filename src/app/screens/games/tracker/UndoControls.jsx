@@ -4,6 +4,7 @@ import {useEffect, useState} from 'react';
 import {AccessibilityInfo, StyleSheet} from 'react-native';
 import {Button, Icon, Span, Text, Touchable} from 'app/components';
 import {useHaptics} from 'app/hooks';
+import {useIsNarrowLayout} from 'app/hooks/useIsNarrowLayout';
 import {SPACING, TARGET_SIZE} from 'app/theme';
 import {describeLastAction, undoLastAction} from 'core/games';
 import {joinDetails} from 'core/text';
@@ -57,17 +58,19 @@ export function useUndo({state: {game}, dispatch}) {
 }
 
 /**
- * The footer's Undo button. With `isCompact` it leaves the spare width to the button beside it.
+ * The footer's Undo button. In a narrow layout it leaves the spare width to the button beside it.
  *
- * @param {{undo: Undo, isCompact: boolean}} props
+ * @param {{undo: Undo}} props
  */
-export function UndoButton({undo, isCompact}) {
+export function UndoButton({undo}) {
+    const isNarrow = useIsNarrowLayout();
+
     return (
         <Button
             label="Undo"
             variant="secondary"
             icon={Undo2}
-            flex={isCompact ? undefined : 1}
+            flex={isNarrow ? undefined : 1}
             isDisabled={!undo.lastAction}
             onPress={undo.undoAction}
         />

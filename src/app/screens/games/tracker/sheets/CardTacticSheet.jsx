@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import {useState} from 'react';
 import {View} from 'react-native';
-import {BottomSheet, Card, CardItem, Icon, Notice, StatusBadge, Stepper} from 'app/components';
+import {BottomSheet, Card, CardItem, Icon, StatusBadge, Stepper} from 'app/components';
 import {RuleMarkup} from 'app/components/rules/RuleMarkup';
 import {createThemedStyles, SPACING} from 'app/theme';
 import {findAttempt, getTacticRules, listCardStages} from 'core/games';
@@ -11,6 +11,7 @@ import {POSSESSIVES} from '../../sideWords';
 import {useSeasonRules} from '../../useSeasonRules';
 import {STAGE_MARK_SIZE, StageMark} from '../StageMark';
 import {OutcomeButtons} from './OutcomeButtons';
+import {SeizedNotice} from './SeizedNotice';
 
 function describeStatus({status, achievedRound}, previousStage) {
     if (status === 'unavailable') {
@@ -88,13 +89,7 @@ export function CardTacticSheet({tracker, slot, onClose}) {
                 )
             }
             onClose={onClose}>
-            {state.rounds[slot.round - 1].seizingSide === slot.side && (
-                <Notice
-                    tone="warning"
-                    title="No tactics this turn"
-                    detail="That is the price of seizing the initiative."
-                />
-            )}
+            {state.rounds[slot.round - 1].seizingSide === slot.side && <SeizedNotice />}
             {cardRules?.setupText ? <RuleMarkup text={cardRules.setupText} color="textSecondary" /> : null}
             <Card>
                 {stages.map((stage, index) => (

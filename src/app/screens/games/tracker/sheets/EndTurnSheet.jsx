@@ -103,7 +103,7 @@ export function EndTurnSheet({tracker, round, side, onClose}) {
     return (
         <BottomSheet
             title={`Score ${POSSESSIVES[side].toLowerCase()} turn`}
-            subtitle={joinDetails([side === 'opponent' && getSideName(game, side), `Round ${round}`, game.battleplan])}
+            subtitle={joinDetails([`Round ${round}`, game.battleplan])}
             footer={
                 <Button
                     label={`End turn · ${formatPointsChange(turnPoints)} VP`}

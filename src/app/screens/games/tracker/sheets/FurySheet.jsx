@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {BottomSheet, Button, Card, Field} from 'app/components';
 import {SPACING} from 'app/theme';
-import {SIDES} from 'core/games';
+import {getResources, SIDES} from 'core/games';
 import {POSSESSIVES} from '../../sideWords';
 import {ResourceStepper} from '../ResourceStepper';
 
@@ -10,8 +10,8 @@ import {ResourceStepper} from '../ResourceStepper';
  *
  * @param {import('./TrackerSheet').TrackerSheetProps} props
  */
-export function FurySheet({tracker, onClose}) {
-    const maxLevel = tracker.state.game.season.furyRules?.maxLevel;
+export function FurySheet({tracker: {state, dispatch}, onClose}) {
+    const maxLevel = state.game.season.furyRules?.maxLevel;
 
     return (
         <BottomSheet
@@ -23,8 +23,19 @@ export function FurySheet({tracker, onClose}) {
                 {SIDES.map((side) => (
                     <Field key={side} label={`${POSSESSIVES[side]} army`} style={styles.column}>
                         <Card>
-                            <ResourceStepper tracker={tracker} side={side} resource="furyLevel" max={maxLevel} />
-                            <ResourceStepper tracker={tracker} side={side} resource="rageDice" />
+                            <ResourceStepper
+                                dispatch={dispatch}
+                                side={side}
+                                resource="furyLevel"
+                                value={getResources(state, side).furyLevel}
+                                max={maxLevel}
+                            />
+                            <ResourceStepper
+                                dispatch={dispatch}
+                                side={side}
+                                resource="rageDice"
+                                value={getResources(state, side).rageDice}
+                            />
                         </Card>
                     </Field>
                 ))}

@@ -2,7 +2,7 @@ import times from 'lodash/times.js';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Card, CardItem, ChoiceItem, Field, Notice, Stepper, Text} from 'app/components';
+import {Card, CardItem, ChoiceItem, Field, Stepper, Text} from 'app/components';
 import {useHaptics} from 'app/hooks';
 import {SPACING} from 'app/theme';
 import {
@@ -18,6 +18,7 @@ import {
 } from 'core/games';
 import {CardChoiceSheet} from '../../CardChoiceSheet';
 import {RoundTacticItem} from '../RoundTacticItem';
+import {SeizedNotice} from './SeizedNotice';
 
 /** @typedef {{tracker: import('../useTracker').Tracker, round: number, side: import('core/games/sides').Side}} TurnProps */
 
@@ -84,13 +85,7 @@ export function TurnTactics({tracker, round, side}) {
 
     return (
         <Field label="Battle tactics">
-            {isSeizing && (
-                <Notice
-                    tone="warning"
-                    title="No tactics this turn"
-                    detail="That is the price of seizing the initiative."
-                />
-            )}
+            {isSeizing && <SeizedNotice />}
             {(!isSeizing || turns[side].attemptsBySlot.size > 0) && (
                 <Card>
                     {cards.length === 0 && <RoundTacticItem tracker={tracker} slot={{side, round, slotIndex: 0}} />}
