@@ -1,8 +1,9 @@
+import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 import {calculateReachableScore} from './reachableScore.js';
 import {mapSides, SIDES} from './sides.js';
 import {deriveGameState, listPlayedRounds} from './state.js';
-import {countCardSlots, listAchievedRounds, UNNAMED_TACTIC} from './tactics.js';
+import {countAchievedTactics, countCardSlots, listAchievedRounds, UNNAMED_TACTIC} from './tactics.js';
 
 /** @typedef {import('../ports/apiSchema').Game} Game */
 
@@ -11,6 +12,7 @@ import {countCardSlots, listAchievedRounds, UNNAMED_TACTIC} from './tactics.js';
  * @property {number} score
  * @property {number[]} objectivePoints By round, for the rounds that were played. Empty in a manual entry.
  * @property {number[]} tacticPoints Likewise.
+ * @property {number} tacticCount The achieved tactics and card stages. 0 in a manual entry.
  * @property {number[]} seizedRounds The rounds in which the side seized the initiative.
  * @property {number[]} declinedRounds The rounds in which it could have, and went second.
  * @property {number | null} dropCount Null when it is not recorded.
@@ -37,7 +39,7 @@ import {countCardSlots, listAchievedRounds, UNNAMED_TACTIC} from './tactics.js';
  */
 
 /** Increment when the shape or meaning of a game summary changes. */
-export const GAME_SUMMARY_FORMAT = 1;
+export const GAME_SUMMARY_FORMAT = 2;
 
 function summarizeSide(state, playedRounds, side) {
     const {cards, dropCount} = state.game.armies[side];
@@ -45,6 +47,7 @@ function summarizeSide(state, playedRounds, side) {
         score: state.scores[side],
         objectivePoints: playedRounds.map(({turns}) => turns[side].objectivePoints),
         tacticPoints: playedRounds.map(({turns}) => turns[side].tacticPoints),
+        tacticCount: sumBy(playedRounds, ({turns}) => countAchievedTactics(turns[side])),
         seizedRounds: playedRounds.filter(({seizingSide}) => seizingSide === side).map(({round}) => round),
         declinedRounds: playedRounds.filter(({decliningSide}) => decliningSide === side).map(({round}) => round),
         dropCount: dropCount || null,

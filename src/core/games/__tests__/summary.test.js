@@ -18,6 +18,7 @@ test('a side has its points by played round, decisions, drops and cards', () => 
         score: 13,
         objectivePoints: [3, 0, 0],
         tacticPoints: [5, 0, 5],
+        tacticCount: 2,
         seizedRounds: [],
         declinedRounds: [3],
         dropCount: 2,
