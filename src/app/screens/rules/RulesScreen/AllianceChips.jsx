@@ -10,7 +10,7 @@ export function AllianceChips({value, onChange}) {
         <FilterChip
             key={grandAlliance}
             label={grandAlliance}
-            leading={<AllianceMark grandAlliance={grandAlliance} width={12} />}
+            leading={<AllianceMark grandAlliance={grandAlliance} width={11} />}
             isSelected={grandAlliance === value}
             onPress={() => onChange(grandAlliance === value ? null : grandAlliance)}
         />

@@ -1,6 +1,7 @@
 import Dices from 'lucide-react-native/icons/dices';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
+import {canTakeSide} from 'core/damage';
 import {Button, ScreenFooter} from 'app/components';
 import {AddToListSheet} from 'app/components/lists/AddToListSheet';
 import {useTextFit} from 'app/hooks/useTextFit';
@@ -19,11 +20,8 @@ import {useTextFit} from 'app/hooks/useTextFit';
 export function WarscrollActions({factionId, warscroll, offer, onOpenCalculator, onOpenList}) {
     const [isAddingToList, setIsAddingToList] = useState(false);
     const hasRoomForIcons = !useTextFit().isNarrow;
-
-    function openCalculator() {
-        const unit = {factionId, warscrollId: warscroll.id, size: offer?.armyUnit.unitSizeMin ?? warscroll.modelCount};
-        onOpenCalculator(warscroll.weapons.length > 0 ? {attacker: unit} : {target: unit});
-    }
+    const calculatorSide = ['attacker', 'target'].find((side) => canTakeSide(warscroll, side));
+    const unitIds = {factionId, warscrollId: warscroll.id, armyId: offer?.army.id, armyUnitId: offer?.armyUnit.id};
 
     return (
         <ScreenFooter>
@@ -40,17 +38,11 @@ export function WarscrollActions({factionId, warscroll, offer, onOpenCalculator,
                 label="Use in calculator"
                 icon={hasRoomForIcons ? Dices : undefined}
                 flex={3}
-                onPress={openCalculator}
+                isDisabled={!calculatorSide}
+                onPress={() => onOpenCalculator({[calculatorSide]: unitIds})}
             />
             {isAddingToList && offer && (
-                <AddToListSheet
-                    factionId={factionId}
-                    warscrollId={warscroll.id}
-                    armyId={offer.army.id}
-                    armyUnitId={offer.armyUnit.id}
-                    onOpenList={onOpenList}
-                    onClose={() => setIsAddingToList(false)}
-                />
+                <AddToListSheet {...unitIds} onOpenList={onOpenList} onClose={() => setIsAddingToList(false)} />
             )}
         </ScreenFooter>
     );

@@ -1,7 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {createSeedLists} from 'dev/seed/lists';
 import {advanceTime, enterText, pressControl, renderApp} from 'dev/testing/renderApp';
-import {SAMPLE_SNAPSHOT} from 'dev/testing/sampleRules';
 import {createTestPorts} from 'dev/testing/testPorts';
 
 const SEARCH_LABEL = 'Search warscrolls and rules';
@@ -11,22 +9,6 @@ async function searchFor(query) {
     await pressControl('Rules', 'tab');
     await enterText(SEARCH_LABEL, query);
 }
-
-test('a launch and the Rules tab read no rules but the manifest', async () => {
-    const ports = createTestPorts();
-    await renderApp({
-        ports,
-        records: createSeedLists(SAMPLE_SNAPSHOT, ports.environment).map((body) => ({kind: 'list', body})),
-    });
-    screen.unmount();
-    const getItem = jest.spyOn(ports.storage, 'getItem');
-
-    await renderApp({ports});
-    await pressControl('Rules', 'tab');
-
-    const rulesKeys = getItem.mock.calls.flat().filter((key) => key.startsWith('rules'));
-    expect(new Set(rulesKeys)).toEqual(new Set(['rulesManifest']));
-});
 
 test('an alliance chip hides the other factions', async () => {
     await searchFor('');

@@ -38,6 +38,15 @@ test.each([
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test('Use in calculator makes the unit the attacker', async () => {
+    await openWarscroll();
+
+    await pressControl('Use in calculator');
+
+    expect(screen.getAllByText(/Sceptre of Black Coral/)[0]).toBeOnTheScreen();
+    expect(screen.getAllByText(/mean damage/i)[0]).toBeOnTheScreen();
+});
+
 test('Add to list starts a new list with the unit', async () => {
     await openWarscroll();
     await pressControl('Add to list');
