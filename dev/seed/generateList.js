@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import partition from 'lodash/partition.js';
 import {
     addRegimentOfRenown,
     addUnitWithCompanions,
@@ -11,6 +12,7 @@ import {
     listUnitChoices,
     listWeaponChoices,
     markListReviewed,
+    MAX_POINTS_LIMIT,
     resolveList,
     setGeneral,
     setOption,
@@ -148,4 +150,23 @@ export function generateValidList(factionRules, {seed, ...settings}, environment
         resolvedList = completeList(editedList, factionRules, context) ?? resolvedList;
     }
     return markListReviewed(resolvedList.list, factionRules);
+}
+
+/**
+ * Generates a list of unassigned units with no effective points limit. Companions can exceed `unitCount`.
+ *
+ * @param {import('../../src/core/rules/factionRules.js').FactionRules} factionRules
+ * @param {{seed: number, heroCount: number, unitCount: number, armyId?: string}} settings
+ * @param {import('../../src/core/sync/records.js').Environment} environment
+ * @returns {import('../../src/core/ports/apiSchema').ArmyList}
+ */
+export function generateUnarrangedList(factionRules, {seed, heroCount, unitCount, armyId}, environment) {
+    const pickRandom = createRandomPicker(seed);
+    let list = createList(factionRules, {armyId, pointsLimit: MAX_POINTS_LIMIT, allowLegends: true});
+    const [heroes, troops] = partition(factionRules.armiesById.get(list.armyId).units, 'regimentOptions');
+    for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT && list.units.length < unitCount; attemptCount++) {
+        const armyUnit = pickRandom(list.units.length < heroCount || troops.length === 0 ? heroes : troops);
+        list = addUnitWithCompanions(list, armyUnit, {role: 'unassigned'}, factionRules, environment);
+    }
+    return markListReviewed(list, factionRules);
 }

@@ -41,7 +41,7 @@ export function createList(factionRules, {name = '', armyId, seasonId, pointsLim
         units: [],
         savedOptions: [],
         savedAuxiliarySurcharge: 0,
-        savedViolationKeys: ['missingGeneral'],
+        savedViolationKeys: [],
         dataVersion: factionRules.version,
         dataPublishedAt: factionRules.publishedAt,
         isReviewPending: false,

@@ -5,6 +5,7 @@ import {
     findExceededLimits,
     findExcludedUnit,
     findUniqueCopy,
+    getMaxUnitPoints,
     isInSeason,
     MAX_REGIMENT_COUNT,
     selectUnits,
@@ -75,6 +76,9 @@ export function explainArmyObjection(armyUnit, {list, army, season, units, field
     }
     if (armyUnit.isLegends && !list.allowLegends) {
         return 'Legends are off for this list';
+    }
+    if (armyUnit.points > getMaxUnitPoints(list)) {
+        return 'Costs more than half the limit';
     }
     const excludedUnit = findExcludedUnit(armyUnit, fieldedUnits, army);
     if (excludedUnit) {

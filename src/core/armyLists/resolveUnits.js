@@ -73,9 +73,9 @@ export function getUnitKeywords(armyUnit, warscroll) {
     return (warscroll?.keywords ?? []).concat(armyUnit?.extraKeywords ?? []);
 }
 
-/** A unit that cannot be reinforced is not charged twice merely because an update made its profile smaller. */
-function isReinforcedSize(size, {unitSizeMin, unitSizeMax}) {
-    return unitSizeMax > unitSizeMin ? size > unitSizeMin : size >= unitSizeMin * REINFORCEMENT_MULTIPLIER;
+/** An update can resize a profile, so a size that is neither the minimum nor its double counts as the nearer one. */
+function isReinforcedSize(size, {unitSizeMin}) {
+    return Math.round(size / unitSizeMin) >= REINFORCEMENT_MULTIPLIER;
 }
 
 /**

@@ -1,5 +1,3 @@
-import orderBy from 'lodash/orderBy.js';
-import {createTextFilter, normalizeName} from '../text/index.js';
 import {getPointsReview} from './pointsReview.js';
 import {resolveList} from './resolveList.js';
 import {findLegendsItems} from './validation/availabilityRules.js';
@@ -24,13 +22,6 @@ import {validateList} from './validation/validateList.js';
 
 /** Increment when the shape or meaning of a list summary changes. */
 export const LIST_SUMMARY_FORMAT = 2;
-
-const SORT_KEYS = {
-    recent: () => 0,
-    name: (summary) => normalizeName(summary.name),
-    faction: (summary) => summary.factionName,
-    points: (summary) => -summary.totalPoints,
-};
 
 /**
  * Returns what the Lists screen shows of a list.
@@ -57,21 +48,4 @@ export function summarizeList(list, factionRules) {
         hasLegends: findLegendsItems(resolvedList).length > 0,
         needsReview: getPointsReview(resolvedList, violations) !== null,
     };
-}
-
-/**
- * Returns the summaries whose name, faction or army matches `query`, in `sortOrder`.
- *
- * @template {ListSummary} Summary
- * @param {Summary[]} summaries Most recently edited first, which also breaks ties.
- * @param {string} query
- * @param {keyof typeof SORT_KEYS} [sortOrder]
- * @returns {Summary[]}
- */
-export function searchListSummaries(summaries, query, sortOrder = 'recent') {
-    const matchesQuery = createTextFilter(query);
-    const matches = summaries.filter(({name, factionName, armyOfRenownName}) =>
-        matchesQuery(`${name} ${factionName} ${armyOfRenownName ?? ''}`),
-    );
-    return orderBy(matches, SORT_KEYS[sortOrder]);
 }

@@ -49,14 +49,16 @@ export const ListRow = memo(function ListRowContent({summary, onPress, onLongPre
                     <Text variant="heading" numberOfLines={2} style={styles.name}>
                         {summary.name}
                     </Text>
-                    <Text
-                        variant="figureSmall"
-                        color={summary.totalPoints > summary.pointsLimit ? 'danger' : 'textPrimary'}>
-                        {summary.totalPoints}
-                    </Text>
-                    <Text variant="caption" color="textSecondary">
-                        / {summary.pointsLimit}
-                    </Text>
+                    <View style={styles.points}>
+                        <Text
+                            variant="figureSmall"
+                            color={summary.totalPoints > summary.pointsLimit ? 'danger' : 'textPrimary'}>
+                            {summary.totalPoints}
+                        </Text>
+                        <Text variant="caption" color="textSecondary">
+                            / {summary.pointsLimit}
+                        </Text>
+                    </View>
                 </View>
                 <View style={styles.detailLine}>
                     <Text variant="caption" color="textSecondary" style={styles.army}>
@@ -85,8 +87,10 @@ const useStyles = createThemedStyles((colors) => ({
     },
     selected: {backgroundColor: colors.accentSubtle},
     lines: {flex: 1, gap: 2},
-    titleLine: {flexDirection: 'row', alignItems: 'baseline', gap: 3},
-    name: {flex: 1, marginRight: SPACING.gap},
+    titleLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.gap},
+    // With large text the points wrap beneath the name, instead of squeezing it.
+    name: {flexGrow: 1, flexBasis: '55%'},
+    points: {flexDirection: 'row', alignItems: 'baseline', gap: 3},
     detailLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4},
     army: {flexGrow: 1, flexShrink: 1},
     badges: {maxWidth: '100%'},

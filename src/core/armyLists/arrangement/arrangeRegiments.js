@@ -1,10 +1,11 @@
 import range from 'lodash/range.js';
 import sortBy from 'lodash/sortBy.js';
+import uniqBy from 'lodash/uniqBy.js';
 import {evaluateCountLimit, findGeneralCandidates, MAX_REGIMENT_COUNT} from '../composition.js';
 import {calculateAuxiliarySurcharge} from '../pricing.js';
 import {resolveList} from '../resolveList.js';
 import {validateList} from '../validation/validateList.js';
-import {assignMembers, needsGeneral} from './assignMembers.js';
+import {assignMembers} from './assignMembers.js';
 import {createSearchUnits, estimateMinAuxiliaryCount} from './searchUnits.js';
 
 /** @typedef {import('../resolveList.js').ResolvedList} ResolvedList */
@@ -15,9 +16,9 @@ import {createSearchUnits, estimateMinAuxiliaryCount} from './searchUnits.js';
  * @typedef {Map<string, Pick<import('../../ports/apiSchema').ListUnit, 'role' | 'regimentId' | 'isGeneral'>>} Arrangement
  */
 
-/** The exact search is exponential, so it refuses larger lists. */
-export const MAX_ARRANGED_UNIT_COUNT = 25;
-export const MAX_ARRANGED_HERO_COUNT = 12;
+/** The search tries every set of leaders, so it refuses larger lists. Copies of a hero count as one hero. */
+export const MAX_ARRANGED_UNIT_COUNT = 30;
+export const MAX_ARRANGED_HERO_COUNT = 15;
 
 /** Returns the subsets of at most `maxCount` heroes. Of identical heroes it takes the earliest. */
 function listLeaderSets(heroes, maxCount) {
@@ -48,6 +49,9 @@ function listProblems(searchUnits, generals, {army, regimentsOfRenown}) {
 
 /** Returns the most auxiliaries with which `leaderCount` regiments beat `best`: on drops, then on fewer auxiliaries. */
 function getMaxImprovingAuxiliaryCount(leaderCount, best) {
+    if (!best) {
+        return Infinity;
+    }
     const countAtEqualDrops = best.regiments.length + best.auxiliaries.length - leaderCount;
     return countAtEqualDrops < best.auxiliaries.length ? countAtEqualDrops : countAtEqualDrops - 1;
 }
@@ -56,17 +60,15 @@ function getMaxImprovingAuxiliaryCount(leaderCount, best) {
 function findBestAssignment(problems, generalSets, auxiliaryLimit) {
     let best = null;
     for (const generals of generalSets) {
-        for (const problem of problems) {
-            const {leaders, minAuxiliaryCount} = problem;
-            const maxAuxiliaryCount = Math.min(
-                auxiliaryLimit,
-                best ? getMaxImprovingAuxiliaryCount(leaders.length, best) : Infinity,
-            );
-            const defaultGeneral =
-                minAuxiliaryCount <= maxAuxiliaryCount && generals.find((unit) => leaders.includes(unit));
-            const assignment = defaultGeneral && assignMembers({...problem, generals, maxAuxiliaryCount});
-            if (assignment) {
-                best = {...assignment, general: assignment.regiments.find(needsGeneral)?.leader ?? defaultGeneral};
+        for (const {leaders, units, minAuxiliaryCount} of problems) {
+            for (const general of leaders) {
+                const maxAuxiliaryCount = Math.min(auxiliaryLimit, getMaxImprovingAuxiliaryCount(leaders.length, best));
+                if (minAuxiliaryCount > maxAuxiliaryCount) {
+                    break;
+                }
+                if (generals.includes(general)) {
+                    best = assignMembers({leaders, units, general}, maxAuxiliaryCount) ?? best;
+                }
             }
         }
     }
@@ -107,11 +109,13 @@ function createArrangement({regiments, auxiliaries, general}, resolvedList, envi
     return arrangement;
 }
 
+/** `preview` is optimal, so the list can match its counts and its violations only by being optimal too. */
 function isImprovement(preview, resolvedList) {
     const remainingKeys = validateList(preview).map(({key}) => key);
     const countKnownDrops = ({units}) => units.filter(({armyUnit, role}) => armyUnit && role !== 'member').length;
     const countKnownAuxiliaries = ({auxiliaries}) => auxiliaries.filter(({armyUnit}) => armyUnit).length;
     return (
+        resolvedList.regiments.some(({leader}) => !leader.armyUnit) ||
         countKnownDrops(preview) !== countKnownDrops(resolvedList) ||
         countKnownAuxiliaries(preview) !== countKnownAuxiliaries(resolvedList) ||
         validateList(resolvedList).some(({key}) => !remainingKeys.includes(key))
@@ -140,7 +144,7 @@ export function applyArrangement(list, arrangement) {
  */
 export function arrangeRegiments(resolvedList, environment) {
     const knownUnits = resolvedList.units.filter(({armyUnit}) => armyUnit);
-    const heroCount = knownUnits.filter(({armyUnit}) => armyUnit.regimentOptions).length;
+    const heroCount = uniqBy(knownUnits, 'armyUnit').filter(({armyUnit}) => armyUnit.regimentOptions).length;
     if (knownUnits.length > MAX_ARRANGED_UNIT_COUNT || heroCount > MAX_ARRANGED_HERO_COUNT) {
         return {status: 'tooLarge'};
     }

@@ -1,98 +1,87 @@
 import sortBy from 'lodash/sortBy.js';
-import {countUsedSlots, findExceededLimits, findMissingCompanionIds, getSlotCount} from '../composition.js';
+import {findExceededLimits, findMissingCompanionIds, getSlotCount, selectUnits} from '../composition.js';
+import {insertMember} from './insertMember.js';
 
 /** @typedef {import('./searchUnits.js').SearchUnit} SearchUnit */
-/** @typedef {{regiments: {leader: SearchUnit, members: SearchUnit[]}[], auxiliaries: SearchUnit[]}} Assignment */
-
-const SLOT_COUNT = getSlotCount(false);
 
 /**
- * Tests whether a regiment is so large that its leader must be the general.
- *
- * @param {Assignment['regiments'][number]} regiment
- * @returns {boolean}
+ * @typedef {object} Assignment
+ * @property {SearchUnit} general
+ * @property {import('./insertMember.js').SearchRegiment[]} regiments
+ * @property {SearchUnit[]} auxiliaries
  */
-export function needsGeneral({members}) {
-    return members.length > SLOT_COUNT && countUsedSlots(members) > SLOT_COUNT;
+
+/**
+ * A branch's decision that `unit` must, or must not, join `leader`.
+ *
+ * @typedef {{unit: SearchUnit, leader: SearchUnit, isRequired: boolean}} Decision
+ */
+
+/** Places as many units as the quotas and `decisions` allow. It ignores companions and overlapping limits. */
+function solveRelaxation({leaders, units, general}, decisions) {
+    const regiments = leaders.map((leader) => ({
+        leader,
+        members: [],
+        quotas: [{units: leader.slotUsers, max: getSlotCount(leader === general)}, ...leader.quotas],
+    }));
+    const canJoin = (unit, leader) =>
+        unit.leaders.has(leader) &&
+        decisions.every((decision) => decision.unit !== unit || decision.isRequired === (decision.leader === leader));
+    const canBeAuxiliary = (unit) =>
+        unit.canBeAuxiliary && !decisions.some((decision) => decision.unit === unit && decision.isRequired);
+
+    const auxiliaries = [];
+    for (const unit of sortBy(units, canBeAuxiliary)) {
+        if (!insertMember(unit, regiments, canJoin)) {
+            auxiliaries.push(unit);
+        }
+    }
+    return auxiliaries.every(canBeAuxiliary) ? {general, regiments, auxiliaries} : null;
 }
 
-function hasAllCompanions({leader, members}) {
-    const units = [leader, ...members];
-    return units.every(({armyUnit}) => findMissingCompanionIds(armyUnit, units).length === 0);
-}
-
-/** Companions come first so that they are checked early, then the most constrained. Identical units are adjacent. */
-function createSteps(units, regiments) {
-    const steps = units.map((unit) => ({unit, regiments: regiments.filter(({leader}) => unit.leaders.has(leader))}));
-    return sortBy(steps, [
-        ({unit}) => !unit.isCompanion,
-        (step) => step.regiments.length,
-        ({unit}) => unit.armyUnit.id,
-    ]);
+/** Returns decisions of which every legal assignment satisfies at least one, or null when the regiment is legal. */
+function listBranches({leader, members}, units) {
+    const [exceededLimit] = findExceededLimits(leader.armyUnit, members);
+    if (exceededLimit) {
+        return selectUnits(members, exceededLimit.unitIds).map((unit) => ({unit, leader, isRequired: false}));
+    }
+    const regimentUnits = [leader, ...members];
+    for (const unit of regimentUnits) {
+        const [companionId] = findMissingCompanionIds(unit.armyUnit, regimentUnits);
+        if (companionId) {
+            const branches = selectUnits(units, [companionId]).map((companion) => ({
+                unit: companion,
+                leader,
+                isRequired: true,
+            }));
+            return unit === leader ? branches : [...branches, {unit, leader, isRequired: false}];
+        }
+    }
+    return null;
 }
 
 /**
- * Distributes units among fixed leaders with the fewest auxiliaries, by branch and bound.
+ * Distributes units among fixed leaders with the fewest auxiliaries, by branch and bound over a relaxation.
  *
- * @param {object} problem
- * @param {SearchUnit[]} problem.leaders
- * @param {SearchUnit[]} problem.units All units except `leaders`.
- * @param {SearchUnit[]} problem.generals One of these can use the general's additional slot.
- * @param {number} problem.minAuxiliaryCount A lower bound, at which the search stops.
- * @param {number} problem.maxAuxiliaryCount
+ * @param {{leaders: SearchUnit[], units: SearchUnit[], general: SearchUnit}} problem `units` excludes `leaders`.
+ * @param {number} maxAuxiliaryCount
+ * @param {Decision[]} [decisions]
  * @returns {Assignment | null} Null when every legal assignment has more than `maxAuxiliaryCount` auxiliaries.
  */
-export function assignMembers({leaders, units, generals, minAuxiliaryCount, maxAuxiliaryCount}) {
-    const regiments = leaders.map((leader) => ({leader, members: []}));
-    const auxiliaries = [];
-    const steps = createSteps(units, regiments);
-    const companionCount = units.filter((unit) => unit.isCompanion).length;
-    let upperBound = maxAuxiliaryCount;
+export function assignMembers(problem, maxAuxiliaryCount, decisions = []) {
+    const assignment = solveRelaxation(problem, decisions);
+    if (!assignment || assignment.auxiliaries.length > maxAuxiliaryCount) {
+        return null;
+    }
+    const branches = assignment.regiments.map((regiment) => listBranches(regiment, problem.units)).find(Boolean);
+    if (!branches) {
+        return assignment;
+    }
     let best = null;
-
-    function isLegal(regiment) {
-        if (needsGeneral(regiment)) {
-            const canBeGeneral = generals.includes(regiment.leader) && regiments.filter(needsGeneral).length === 1;
-            if (countUsedSlots(regiment.members) > getSlotCount(canBeGeneral)) {
-                return false;
-            }
-        }
-        return findExceededLimits(regiment.leader.armyUnit, regiment.members).length === 0;
+    for (const decision of branches) {
+        best =
+            assignMembers(problem, best ? best.auxiliaries.length - 1 : maxAuxiliaryCount, [...decisions, decision]) ??
+            best;
     }
-
-    /** An identical unit never takes an earlier choice than its predecessor, which skips their permutations. */
-    function assignFrom(stepIndex, previousChoiceIndex) {
-        if (Math.max(auxiliaries.length, minAuxiliaryCount) > upperBound) {
-            return;
-        }
-        if (stepIndex === companionCount && !regiments.every(hasAllCompanions)) {
-            return;
-        }
-        if (stepIndex === steps.length) {
-            best = {
-                regiments: regiments.map(({leader, members}) => ({leader, members: [...members]})),
-                auxiliaries: [...auxiliaries],
-            };
-            upperBound = auxiliaries.length - 1;
-            return;
-        }
-        const {unit, regiments: choices} = steps[stepIndex];
-        const isRepeat = unit.armyUnit === steps[stepIndex - 1]?.unit.armyUnit;
-        for (let choiceIndex = isRepeat ? previousChoiceIndex : 0; choiceIndex < choices.length; choiceIndex++) {
-            const regiment = choices[choiceIndex];
-            regiment.members.push(unit);
-            if (isLegal(regiment)) {
-                assignFrom(stepIndex + 1, choiceIndex);
-            }
-            regiment.members.pop();
-        }
-        if (unit.canBeAuxiliary) {
-            auxiliaries.push(unit);
-            assignFrom(stepIndex + 1, choices.length);
-            auxiliaries.pop();
-        }
-    }
-
-    assignFrom(0, 0);
     return best;
 }

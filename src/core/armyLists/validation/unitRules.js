@@ -1,6 +1,6 @@
 import {countWeapons, scaleCountToSize} from '../../rules/warscrolls.js';
 import {formatCount} from '../../text/index.js';
-import {findExcludedUnit, findUniqueCopy} from '../composition.js';
+import {findExcludedUnit, findUniqueCopy, getMaxUnitPoints} from '../composition.js';
 import {createRemovalFix, createViolation} from './violation.js';
 
 function createEditFix(unit) {
@@ -43,12 +43,12 @@ function checkExclusions(resolvedList) {
 
 function checkSizes({units}) {
     return units
-        .filter(({armyUnit, size}) => armyUnit && (size < armyUnit.unitSizeMin || size > armyUnit.unitSizeMax))
+        .filter(({armyUnit, size}) => armyUnit && size !== armyUnit.unitSizeMin && size !== armyUnit.unitSizeMax)
         .map((unit) => {
             const {unitSizeMin, unitSizeMax} = unit.armyUnit;
             const reinforcement =
                 unitSizeMax > unitSizeMin ? `, or ${unitSizeMax} reinforced` : ' and can’t be reinforced';
-            const size = unit.size < unitSizeMin ? unitSizeMin : unitSizeMax;
+            const size = unit.isReinforced ? unitSizeMax : unitSizeMin;
             return createViolation('invalidSize', {
                 units: [unit],
                 title: `${unit.name} can’t have ${formatCount(unit.size, 'model')}`,
@@ -59,7 +59,7 @@ function checkSizes({units}) {
 }
 
 function checkHalfPoints({units, list}) {
-    const maxPoints = Math.floor(list.pointsLimit / 2);
+    const maxPoints = getMaxUnitPoints(list);
     return units
         .filter(({points}) => points > maxPoints)
         .map((unit) =>

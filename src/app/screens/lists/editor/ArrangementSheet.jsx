@@ -27,7 +27,7 @@ const NOTICES_BY_STATUS = {
     tooLarge: {
         tone: 'warning',
         title: 'This list is too large to arrange',
-        detail: `It works with up to ${MAX_ARRANGED_UNIT_COUNT} units, of which ${MAX_ARRANGED_HERO_COUNT} can be heroes. Tap a unit to move it yourself.`,
+        detail: `It works with up to ${MAX_ARRANGED_UNIT_COUNT} units and ${MAX_ARRANGED_HERO_COUNT} different heroes. Tap a unit to move it yourself.`,
     },
 };
 
@@ -36,10 +36,13 @@ function formatNames(units) {
 }
 
 function describeOutcome({regimentCount, auxiliaries, totalPoints}, resolvedList) {
-    const groups = `${formatCount(regimentCount, 'regiment')} and ${formatCount(auxiliaries.length, 'auxiliary', 'auxiliaries')}.`;
-    return totalPoints === resolvedList.totalPoints
-        ? groups
-        : `${groups} With the auxiliary surcharge, the total becomes ${totalPoints}.`;
+    const auxiliariesText =
+        auxiliaries.length > 0 ? formatCount(auxiliaries.length, 'auxiliary', 'auxiliaries') : 'no auxiliaries';
+    const groupsText = `${formatCount(regimentCount, 'regiment')} and ${auxiliariesText}.`;
+    const difference = totalPoints - resolvedList.totalPoints;
+    return difference === 0
+        ? groupsText
+        : `${groupsText}\n${difference > 0 ? 'Adds' : 'Saves'} ${Math.abs(difference)} points of auxiliary surcharge.`;
 }
 
 function ArrangementPreview({preview: {regiments, regimentsOfRenown, auxiliaries, unassignedUnits}}) {
@@ -108,7 +111,7 @@ export function ArrangementSheet({resolvedList, editor}) {
             footer={
                 <>
                     <Button label="Cancel" variant="secondary" flex={4} onPress={editor.closeSheet} />
-                    <Button label="Use arrangement" icon={Check} flex={7} onPress={saveArrangement} />
+                    <Button label="Apply" icon={Check} flex={7} onPress={saveArrangement} />
                 </>
             }>
             <Card>

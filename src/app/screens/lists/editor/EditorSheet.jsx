@@ -14,8 +14,8 @@ import {MoveUnitSheet} from './unitOptions/MoveUnitSheet';
 import {UnitSheet} from './unitOptions/UnitSheet';
 import {UnitPickerSheet} from './unitPicker/UnitPickerSheet';
 
-function ShareSheet({listId, resolvedList, editor}) {
-    return <ShareListSheet listId={listId} list={resolvedList.list} onClose={editor.closeSheet} />;
+function ShareSheet({listId, resolvedList, editor, onSignIn}) {
+    return <ShareListSheet listId={listId} list={resolvedList.list} onSignIn={onSignIn} onClose={editor.closeSheet} />;
 }
 
 function DeleteSheet({listId, resolvedList, editor, onDeleted}) {

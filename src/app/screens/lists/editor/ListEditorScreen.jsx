@@ -1,8 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Swords from 'lucide-react-native/icons/swords';
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {validateList} from 'core/armyLists';
-import {Button, Screen, ScreenContent, ScreenFooter, StorageNotices} from 'app/components';
+import {Button, Divider, Screen, ScreenContent, ScreenFooter, StorageNotices} from 'app/components';
 import {ConflictNotice} from 'app/components/sync/ConflictNotice';
 import {useRequirePremium} from 'app/hooks/usePremium';
 import {ListLoader} from '../ListLoader';
@@ -15,7 +16,32 @@ import {PointsBar} from './PointsBar';
 import {Roster} from './Roster';
 import {useListEditor} from './useListEditor';
 
-function ListEditor({record, resolvedList, onBack, onPlay, onReview, onOpenMatchups, onOpenCopy, onOpenWarscroll}) {
+/** Scrolling content with a line above it while it is scrolled. */
+function DividedContent({children}) {
+    const [isScrolled, setIsScrolled] = useState(false);
+    return (
+        <>
+            <Divider style={!isScrolled && styles.hidden} />
+            <ScreenContent
+                scrollEventThrottle={16}
+                onScroll={({nativeEvent}) => setIsScrolled(nativeEvent.contentOffset.y > 0)}>
+                {children}
+            </ScreenContent>
+        </>
+    );
+}
+
+function ListEditor({
+    record,
+    resolvedList,
+    onBack,
+    onPlay,
+    onReview,
+    onOpenMatchups,
+    onOpenCopy,
+    onOpenWarscroll,
+    onSignIn,
+}) {
     const [editor, sheetAction] = useListEditor(record.id, resolvedList, onOpenWarscroll);
     const violations = useMemo(() => validateList(resolvedList), [resolvedList]);
     const requirePremium = useRequirePremium();
@@ -27,18 +53,18 @@ function ListEditor({record, resolvedList, onBack, onPlay, onReview, onOpenMatch
                 resolvedList={resolvedList}
                 onBack={onBack}
                 onEditSettings={() => editor.runAction({kind: 'editSettings'})}
-                onShare={() => requirePremium(() => editor.runAction({kind: 'share'}))}
+                onShare={() => requirePremium(() => editor.runAction({kind: 'share', onSignIn}))}
                 onOpenMenu={() => editor.runAction({kind: 'openMenu', onOpenMatchups, onOpenCopy, onDeleted: onBack})}
             />
             <PointsBar {...editorProps} />
-            <ScreenContent>
+            <DividedContent>
                 <StorageNotices />
                 <ConflictNotice record={record} onDiscarded={onBack} />
                 <EditorNotices {...editorProps} onReview={onReview} />
                 {resolvedList.army && <ArmyOptionsCard {...editorProps} />}
                 <Roster {...editorProps} />
                 <ListOverview {...editorProps} />
-            </ScreenContent>
+            </DividedContent>
             <ScreenFooter>
                 <Button label="Play" icon={Swords} variant="secondary" flex={4} onPress={onPlay} />
                 <Button
@@ -63,6 +89,7 @@ function ListEditor({record, resolvedList, onBack, onPlay, onReview, onOpenMatch
  * @param {() => void} props.onPlay
  * @param {() => void} props.onReview
  * @param {() => void} props.onOpenMatchups
+ * @param {() => void} props.onSignIn
  * @param {(listId: string) => void} props.onOpenCopy
  * @param {Parameters<typeof useListEditor>[2]} props.onOpenWarscroll Must be stable.
  */
@@ -73,3 +100,7 @@ export function ListEditorScreen({listId, ...callbacks}) {
         </ListLoader>
     );
 }
+
+const styles = StyleSheet.create({
+    hidden: {opacity: 0},
+});

@@ -1,20 +1,21 @@
 import {itemizePoints} from 'core/armyLists';
 import {formatCount} from 'core/text';
 import {BottomSheet, Button, Card, CardItem, Text} from 'app/components';
+import {ViolationNotice} from '../RuleNotices';
 import {ListFigures} from './ListOverview';
 
 /**
- * The itemised total.
+ * The itemised total, under the violations that it does not already show.
  *
  * @param {import('./useListEditor').EditorProps} props
  */
-export function PointsSheet({resolvedList, editor}) {
+export function PointsSheet({resolvedList, violations, editor}) {
     const {list, totalPoints, remainingPoints} = resolvedList;
     const isOverLimit = remainingPoints < 0;
 
     return (
         <BottomSheet
-            title="Points"
+            title="Summary"
             subtitle={list.name}
             onClose={editor.closeSheet}
             footer={
@@ -28,6 +29,11 @@ export function PointsSheet({resolvedList, editor}) {
                     <Button label="Done" flex={1} onPress={editor.closeSheet} />
                 </>
             }>
+            {violations
+                .filter(({fix}) => fix.kind !== 'showPoints')
+                .map((violation) => (
+                    <ViolationNotice key={violation.key} violation={violation} onFix={editor.runAction} />
+                ))}
             <Card>
                 <ListFigures resolvedList={resolvedList} />
             </Card>

@@ -43,7 +43,7 @@ function FirstRegimentPrompt({onChooseHero}) {
                 Start with a regiment
             </Text>
             <Text color="textSecondary" align="center">
-                Choose a hero to lead it, then the units that march with them.
+                Choose a hero to lead it, then add units.
             </Text>
             <Button
                 label="Choose a hero"

@@ -1,14 +1,6 @@
 import isEqual from 'lodash/isEqual.js';
 import {useMemo, useState} from 'react';
-import {
-    applyListEdit,
-    removeChoice,
-    removeEnhancement,
-    removeUnits,
-    setGeneral,
-    setUnitSize,
-    updateListSettings,
-} from 'core/armyLists';
+import {applyListEdit, getFixEdit} from 'core/armyLists';
 import {hideToast, showToast} from 'app/components';
 import {useHaptics, useRecordActions} from 'app/hooks';
 
@@ -39,15 +31,6 @@ import {useHaptics, useRecordActions} from 'app/hooks';
  * @property {import('core/armyLists/validation/violation').Violation[]} violations
  * @property {ListEditor} editor
  */
-
-const EDITS_BY_ACTION_KIND = {
-    allowLegends: (list) => updateListSettings(list, {allowLegends: true}),
-    setGeneral: (list, {unitId}) => setGeneral(list, unitId),
-    setUnitSize: (list, {unitId, size}) => setUnitSize(list, unitId, size),
-    removeUnits: (list, {unitIds}) => removeUnits(list, unitIds),
-    removeEnhancement: (list, {unitId, enhancementId}) => removeEnhancement(list, unitId, enhancementId),
-    removeChoice: (list, {choice}) => removeChoice(list, choice),
-};
 
 /**
  * Returns the editor's stable functions, and the action whose sheet is open.
@@ -87,11 +70,9 @@ export function useListEditor(listId, {factionRules, army}, onOpenWarscroll) {
         }
 
         function runAction(action) {
-            const edit = EDITS_BY_ACTION_KIND[action.kind];
+            const edit = getFixEdit(action);
             if (edit) {
-                editList((list) => edit(list, action), {
-                    undoMessage: action.removedName && `Removed ${action.removedName}`,
-                });
+                editList(edit, {undoMessage: action.removedName && `Removed ${action.removedName}`});
             } else {
                 setSheetAction(action);
             }

@@ -25,6 +25,7 @@ import {ListRow} from 'app/components/lists/ListRow';
 import {usePreference, useSummaries} from 'app/hooks';
 import {SPACING} from 'app/theme';
 import {DeleteListSheet} from '../DeleteListSheet';
+import {NameSuggestion} from '../NameSuggestion';
 import {HomeOverview} from './HomeOverview';
 import {ListActionsSheet} from './ListActionsSheet';
 import {NewListSheet} from './NewListSheet';
@@ -139,7 +140,12 @@ export function ListsScreen({onOpenList, onReviewList, onStartGame, onOpenGame, 
                             icon={Search}
                             title="No list found"
                             message={`No name or faction matches “${query.trim()}”.`}>
-                            <Button label="Show all lists" variant="secondary" onPress={() => setQuery(null)} />
+                            <NameSuggestion
+                                query={query}
+                                names={summaries.flatMap(({name, factionName}) => [name, factionName])}
+                                onSelect={setQuery}
+                            />
+                            <Button label="Show all lists" variant="text" onPress={() => setQuery(null)} />
                         </EmptyState>
                     ) : (
                         <NoLists onCreateList={openNewList} onStartGame={onStartGame} />

@@ -5,6 +5,7 @@ import {
     Button,
     Card,
     EmptyState,
+    Notice,
     Screen,
     ScreenContent,
     ScreenFooter,
@@ -37,11 +38,16 @@ function ItemSection({items, ...headerProps}) {
 }
 
 function ReviewSections({review: {newViolations, changedItems, removedItems, renamedItems, unchangedUnitCount}}) {
+    if ([newViolations, changedItems, removedItems, renamedItems].every((items) => items.length === 0)) {
+        return <Notice title="Your edits have replaced everything that changed" />;
+    }
+    // A removed unit has a section of its own.
+    const otherViolations = newViolations.filter(({code}) => code !== 'removedUnit');
     return (
         <>
-            {newViolations.length > 0 && (
+            {otherViolations.length > 0 && (
                 <Section title="New problems" color="danger">
-                    {newViolations.map((violation) => (
+                    {otherViolations.map((violation) => (
                         <ViolationNotice key={violation.key} violation={violation} />
                     ))}
                 </Section>

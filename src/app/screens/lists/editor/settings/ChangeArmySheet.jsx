@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {changeArmy, resolveList} from 'core/armyLists';
+import {changeArmy, removeUnavailableItems, resolveList} from 'core/armyLists';
 import {formatCount} from 'core/text';
-import {BottomSheet, Button, Notice} from 'app/components';
+import {BottomSheet, Button, Card, Notice, ToggleItem} from 'app/components';
 import {useFactionRules} from 'app/hooks';
 import {ArmyFields} from '../../ArmyFields';
 
@@ -12,6 +12,7 @@ import {ArmyFields} from '../../ArmyFields';
  */
 export function ChangeArmySheet({resolvedList: {list}, editor}) {
     const [selection, setSelection] = useState({factionId: list.factionId, armyId: list.armyId});
+    const [isRemovingUnavailable, setIsRemovingUnavailable] = useState(false);
     const {data: nextFactionRules, isError} = useFactionRules(selection.factionId);
 
     const isChanged = selection.factionId !== list.factionId || selection.armyId !== list.armyId;
@@ -21,7 +22,13 @@ export function ChangeArmySheet({resolvedList: {list}, editor}) {
 
     function saveArmy() {
         editor.closeSheet();
-        editor.editList(moveList, {undoMessage: `Changed to ${preview.army.name}`, nextFactionRules});
+        editor.editList(
+            (latestList) =>
+                isRemovingUnavailable
+                    ? removeUnavailableItems(moveList(latestList), nextFactionRules)
+                    : moveList(latestList),
+            {undoMessage: `Changed to ${preview.army.name}`, nextFactionRules},
+        );
     }
 
     return (
@@ -39,8 +46,17 @@ export function ChangeArmySheet({resolvedList: {list}, editor}) {
                 <Notice
                     tone="warning"
                     title={`${formatCount(foreignUnitCount, 'unit')} can’t join ${preview.army.name}`}
-                    detail="Nothing is deleted. Whatever doesn’t fit is marked until you remove it or change back."
                 />
+            )}
+            {preview && (
+                <Card>
+                    <ToggleItem
+                        title="Remove what doesn’t fit"
+                        detail="Otherwise those units and options stay, marked, and work again if you change back"
+                        isOn={isRemovingUnavailable}
+                        onChange={setIsRemovingUnavailable}
+                    />
+                </Card>
             )}
         </BottomSheet>
     );

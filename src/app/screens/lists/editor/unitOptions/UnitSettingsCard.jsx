@@ -13,7 +13,7 @@ function describeGeneralChoice(unit, resolvedList) {
 
 function describeReinforcement({unitSizeMin, unitSizeMax, points}) {
     if (unitSizeMax > unitSizeMin) {
-        return `${unitSizeMax} models instead of ${unitSizeMin}, +${points} pts`;
+        return `${unitSizeMax} models instead of ${unitSizeMin}, +${points}\u00A0pts`;
     }
     return unitSizeMin === 1 ? 'Single-model units can’t be reinforced' : 'This unit can’t be reinforced';
 }

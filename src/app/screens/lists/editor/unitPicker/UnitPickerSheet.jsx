@@ -14,6 +14,7 @@ import {BottomSheet, Button, Notice, Text} from 'app/components';
 import {useRefusalToast} from 'app/components/lists/useRefusalToast';
 import {useHaptics, useServices} from 'app/hooks';
 import {SPACING} from 'app/theme';
+import {NameSuggestion} from '../../NameSuggestion';
 import {RemainingPoints} from './ChoiceRow';
 import {RegimentOptionsSheet} from './RegimentOptionsSheet';
 import {UnitChoiceList} from './UnitChoiceList';
@@ -110,7 +111,9 @@ export function UnitPickerSheet({resolvedList, editor, placement: initialPlaceme
                 return;
             }
             triggerHaptic('light');
-            editor.editList((list) => addUnitWithCompanions(list, armyUnit, placement, factionRules, environment));
+            editor.editList((list) => addUnitWithCompanions(list, armyUnit, placement, factionRules, environment), {
+                undoMessage: isSingleAdd ? `Added ${armyUnit.name}` : undefined,
+            });
             if (isSingleAdd) {
                 editor.closeSheet();
             } else if (placement.role === 'leader') {
@@ -140,11 +143,11 @@ export function UnitPickerSheet({resolvedList, editor, placement: initialPlaceme
                             label="Next regiment"
                             icon={Plus}
                             variant="secondary"
-                            flex={6}
+                            flex={7}
                             onPress={continueWithNewRegiment}
                         />
                     )}
-                    <Button label="Done" flex={5} onPress={editor.closeSheet} />
+                    <Button label="Done" flex={4} onPress={editor.closeSheet} />
                 </>
             }>
             <UnitChoiceList
@@ -171,6 +174,11 @@ export function UnitPickerSheet({resolvedList, editor, placement: initialPlaceme
                         <Text color="textSecondary" align="center">
                             No unit here matches “{filter.query.trim()}”.
                         </Text>
+                        <NameSuggestion
+                            query={filter.query}
+                            names={choices.map(({armyUnit}) => armyUnit.name)}
+                            onSelect={(query) => setFilter({...EMPTY_FILTER, query})}
+                        />
                         <Button label="Show all units" variant="text" onPress={() => setFilter(EMPTY_FILTER)} />
                     </View>
                 }
