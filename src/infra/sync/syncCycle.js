@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk.js';
 import sortBy from 'lodash/sortBy.js';
-import {applyPulledRecord, applyPushResult, MAX_CHANGES_PER_PUSH, planPush} from 'core/sync';
+import {advanceCursor, applyPulledRecord, applyPushResult, MAX_CHANGES_PER_PUSH, planPush} from 'core/sync';
 
 const OVERSIZED_RESULT = {rejection: 'invalid'};
 
@@ -33,6 +33,7 @@ async function pushChanges(store, client) {
         for (const changes of batches) {
             const {results} = await client.sendRequest({method: 'POST', url: '/sync', data: {changes}});
             await storeResults(store, changes, (index) => results[index]);
+            await store.saveSyncState({cursor: advanceCursor(store.syncState.getValue().cursor, results)});
         }
         await storeResults(store, oversizedChanges, () => OVERSIZED_RESULT);
     }

@@ -12,6 +12,7 @@ import {Text} from '../Text';
  * @param {React.ReactNode} props.title
  * @param {import('app/theme').TextVariant} [props.titleVariant]
  * @param {import('app/theme').ColorName} [props.titleColor]
+ * @param {number} [props.titleLineCount]
  * @param {React.ReactNode} [props.detail] A caption under the title.
  * @param {React.ReactNode} [props.children] Further content under the title, such as badges.
  * @param {import('../Icon').IconSource} [props.icon]
@@ -28,6 +29,7 @@ export function CardItem({
     title,
     titleVariant = 'strong',
     titleColor,
+    titleLineCount = 3,
     detail,
     children,
     icon,
@@ -53,7 +55,7 @@ export function CardItem({
                 {...rowProps}>
                 {icon ? <Icon source={icon} color={iconColor} /> : leading}
                 <View style={styles.texts}>
-                    <Text variant={titleVariant} color={titleColor} numberOfLines={3}>
+                    <Text variant={titleVariant} color={titleColor} numberOfLines={titleLineCount}>
                         {title}
                     </Text>
                     {detail ? (

@@ -16,7 +16,7 @@ const REJECTION_DETAILS = {
 function ConflictChoice({record, noun, onDiscarded}) {
     const {editRecord, deleteRecord} = useRecordActions();
     const [isConfirming, setIsConfirming] = useState(false);
-    const editedAt = format(record.updatedAt, "d MMM 'at' HH:mm");
+    const editedAt = format(record.updatedAt, "d\u00A0MMM 'at' HH:mm");
 
     function discardRecord() {
         setIsConfirming(false);

@@ -8,15 +8,16 @@ import {SyncStatusLine} from './SyncStatusLine';
 /**
  * The row with the player's address and sync status.
  *
- * @param {{onPress?: () => void}} props
+ * @param {{titleLineCount?: number, onPress?: () => void}} props
  */
-export function AccountItem({onPress}) {
+export function AccountItem({titleLineCount, onPress}) {
     const styles = useStyles();
     const {user} = useSession();
 
     return (
         <CardItem
             title={user?.email ?? 'Sign in to sync'}
+            titleLineCount={titleLineCount}
             leading={
                 <View style={styles.avatar}>
                     <Icon source={UserRound} />

@@ -66,7 +66,7 @@ export function MoreScreen({
             <ScreenContent contentContainerStyle={styles.content}>
                 <SyncNotice onSignIn={onSignIn} />
                 <Card>
-                    <AccountItem onPress={user ? onOpenAccount : onSignIn} />
+                    <AccountItem titleLineCount={1} onPress={user ? onOpenAccount : onSignIn} />
                     <PremiumItem onSubscribe={onSubscribe} />
                 </Card>
                 <PurchaseNotice />

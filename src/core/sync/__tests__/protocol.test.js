@@ -1,7 +1,15 @@
 import fc from 'fast-check';
 import times from 'lodash/times.js';
 import {createFakeEnvironment} from 'dev/environment.fake';
-import {calculateRetryDelay, createRecord, getSyncStatus, MAX_BODY_BYTES, MAX_PUSH_BYTES, planPush} from '../index.js';
+import {
+    advanceCursor,
+    calculateRetryDelay,
+    createRecord,
+    getSyncStatus,
+    MAX_BODY_BYTES,
+    MAX_PUSH_BYTES,
+    planPush,
+} from '../index.js';
 
 const EMPTY_BODY_BYTES = JSON.stringify({notes: ''}).length;
 const environment = createFakeEnvironment();
@@ -42,6 +50,17 @@ describe('planPush', () => {
 
         expect(oversizedChanges).toHaveLength(expectedCount);
     });
+});
+
+test.each([
+    [[6, 7], 7],
+    [[6, 8], 6],
+    [[7, 8], 5],
+    [[2, 6], 6],
+])('advanceCursor from 5 over the revisions %j returns %d', (revisions, expectedCursor) => {
+    const results = [{rejection: 'invalid'}, ...revisions.map((revision) => ({record: {revision}}))];
+
+    expect(advanceCursor(5, results)).toBe(expectedCursor);
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -6,6 +6,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import X from 'lucide-react-native/icons/x';
 import {
     Button,
+    Divider,
     Icon,
     IconButton,
     Notice,
@@ -23,6 +24,7 @@ import {SPACING} from 'app/theme';
 import {PremiumOverview} from './PremiumOverview';
 import {usePaywall} from './usePaywall';
 
+const SHORT_DISPLAY_HEIGHT = 780;
 const RENEWAL_ADVERBS = {week: 'weekly', month: 'monthly', year: 'yearly'};
 
 const NOTICES_BY_OUTCOME = {
@@ -124,6 +126,7 @@ function Offer({paywall, notice}) {
  */
 export function PaywallScreen({onClose}) {
     const insets = useSafeAreaInsets();
+    const isCompact = useWindowDimensions().height < SHORT_DISPLAY_HEIGHT;
     const paywall = usePaywall();
     const notice = NOTICES_BY_OUTCOME[paywall.outcome];
 
@@ -133,9 +136,10 @@ export function PaywallScreen({onClose}) {
                 <IconButton icon={X} accessibilityLabel="Close" onPress={onClose} />
             </View>
             <ScreenContent style={{marginTop: insets.top}} contentContainerStyle={styles.content}>
-                <PremiumOverview />
+                <PremiumOverview isCompact={isCompact} />
                 {!notice && <FreeFeatures />}
             </ScreenContent>
+            {isCompact && <Divider />}
             <Offer paywall={paywall} notice={notice} />
         </Screen>
     );
@@ -143,7 +147,7 @@ export function PaywallScreen({onClose}) {
 
 const styles = StyleSheet.create({
     close: {position: 'absolute', left: 4, zIndex: 1},
-    content: {justifyContent: 'center', paddingTop: 20, paddingBottom: 0},
+    content: {justifyContent: 'center', paddingTop: SPACING.gap, paddingBottom: 0},
     freeFeatures: {paddingHorizontal: SPACING.screen + 1, paddingVertical: SPACING.gap},
     freeText: {flex: 1},
     offer: {paddingTop: SPACING.gap, paddingHorizontal: SPACING.screen},

@@ -1,4 +1,4 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Crown from 'lucide-react-native/icons/crown';
 import Paintbrush from 'lucide-react-native/icons/paintbrush';
@@ -6,10 +6,6 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import {BannerRod, Card, CardItem, Text} from 'app/components';
 import {SPACING} from 'app/theme';
 import {IconBanner} from '../IconBanner';
-
-const SHORT_DISPLAY_HEIGHT = 750;
-const SHORT_DISPLAY_SCALE = 0.55;
-const ROD_WIDTH = 264;
 
 const BANNERS = [
     {cloth: {color: '#33683B', grandAlliance: 'Order', icon: Paintbrush}, width: 68, height: 116},
@@ -23,26 +19,30 @@ const FEATURES = [
     {icon: QrCode, title: 'Import and share', detail: 'Paste a list in. Send yours as text or QR.'},
 ];
 
-/** The paywall's banners, title and list of features. */
-export function PremiumOverview() {
-    const scale = useWindowDimensions().height < SHORT_DISPLAY_HEIGHT ? SHORT_DISPLAY_SCALE : 1;
+function Banners() {
+    return (
+        <>
+            <BannerRod style={styles.rod} />
+            <View style={styles.banners}>
+                {BANNERS.map((banner, index) => (
+                    <IconBanner key={index} index={index} {...banner} />
+                ))}
+            </View>
+        </>
+    );
+}
 
+/**
+ * The paywall's banners, title and list of features.
+ *
+ * @param {{isCompact: boolean}} props A compact overview omits the banners, so that the features fit a short display.
+ */
+export function PremiumOverview({isCompact}) {
     return (
         <>
             <View style={styles.heading}>
-                <BannerRod style={{width: ROD_WIDTH * scale}} />
-                <View style={[styles.banners, {gap: SPACING.gap * scale}]}>
-                    {BANNERS.map(({cloth, width, height}, index) => (
-                        <IconBanner
-                            key={index}
-                            index={index}
-                            cloth={cloth}
-                            width={width * scale}
-                            height={height * scale}
-                        />
-                    ))}
-                </View>
-                <Text variant={scale < 1 ? 'title' : 'display'} align="center" role="heading">
+                {!isCompact && <Banners />}
+                <Text variant={isCompact ? 'heading' : 'display'} align="center" role="heading">
                     Warhost Premium
                 </Text>
                 <Text color="textSecondary" align="center">
@@ -53,9 +53,9 @@ export function PremiumOverview() {
                 {FEATURES.map((feature) => (
                     <CardItem
                         key={feature.title}
-                        titleVariant="heading"
+                        titleVariant={isCompact ? 'strong' : 'heading'}
                         iconColor="accent"
-                        style={styles.feature}
+                        style={[styles.feature, !isCompact && styles.tallFeature]}
                         {...feature}
                     />
                 ))}
@@ -66,6 +66,8 @@ export function PremiumOverview() {
 
 const styles = StyleSheet.create({
     heading: {alignItems: 'center', paddingBottom: SPACING.card},
-    banners: {flexDirection: 'row', alignItems: 'flex-start', marginBottom: SPACING.card},
-    feature: {paddingHorizontal: SPACING.screen, paddingVertical: SPACING.card},
+    rod: {width: 264},
+    banners: {flexDirection: 'row', gap: SPACING.gap, alignItems: 'flex-start', marginBottom: SPACING.card},
+    feature: {paddingHorizontal: SPACING.screen},
+    tallFeature: {paddingVertical: SPACING.card},
 });
