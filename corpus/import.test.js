@@ -2,9 +2,11 @@ import sumBy from 'lodash/sumBy.js';
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import {test} from 'node:test';
+import {isDeepStrictEqual} from 'node:util';
 import {createFakeEnvironment} from '../dev/environment.fake.js';
 import {generateValidList} from '../dev/seed/generateList.js';
 import {getListContent} from '../dev/testing/listContent.js';
+import {TRANSFORMS_BY_NAME} from '../dev/testing/textTransforms.js';
 import {resolveList} from '../src/core/armyLists/index.js';
 import {
     createExampleListText,
@@ -110,6 +112,20 @@ test('general, counts and cards agree with expected.json on every completely mat
             },
         );
     }
+});
+
+test('every tournament list gives the same army after each change that pasting makes', () => {
+    const importArmy = (text) => ({...getListContent(importContent(text)), name: ''});
+    const differences = tournamentFiles.flatMap(({file, bytes}) => {
+        const expectedArmy = importArmy(bytes);
+        return Object.entries(TRANSFORMS_BY_NAME)
+            .filter(
+                ([, transformText]) => !isDeepStrictEqual(importArmy(transformText(bytes.toString())), expectedArmy),
+            )
+            .map(([name]) => `${file}: ${name}`);
+    });
+
+    assert.deepEqual(differences, []);
 });
 
 test('the units alone give the faction of every tournament list', () => {

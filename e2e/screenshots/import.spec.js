@@ -4,7 +4,7 @@ import {MISSPELLED_TEXT, PLAIN_TEXT} from '../../dev/seed/importSamples.js';
 import {createSeedList} from '../../dev/seed/lists.js';
 import {readSampleSnapshot} from '../../scripts/support/sampleSnapshot.js';
 import {createTestEmail, signInDevice} from '../support/account.js';
-import {captureScreen, expect, findText, tapControl, test} from '../support/app.js';
+import {captureScreen, expect, findText, relaunchApp, tapControl, test} from '../support/app.js';
 
 const LONG_NAME = 'The Exceedingly Long and Frankly Unnecessary Procession of the Drowned Queen';
 const AGED_TEXT = PLAIN_TEXT.replace('Night Watch 1510', `${LONG_NAME} 1760`)
@@ -59,7 +59,7 @@ test('import preview', async ({page, launchApp}) => {
     await page.evaluate(
         (body) =>
             window.services.records.activeStore.getValue().saveRecord({id: crypto.randomUUID(), kind: 'game', body}),
-        {...createSeedGame(snapshot, createFakeEnvironment()), status: 'inProgress', result: null},
+        createSeedGame(snapshot, createFakeEnvironment(), {round: 2}),
     );
     await tapControl(page, 'Import a list');
     await previewText(page, MISSPELLED_TEXT);
@@ -77,7 +77,10 @@ test('import preview', async ({page, launchApp}) => {
     await previewText(page, `${AGED_TEXT}\n${PLAIN_TEXT}`);
     await captureScreen(page, 'import-preview-two-lists');
 
-    await findText(page, 'Lantern Knights').scrollIntoViewIfNeeded();
+    await findText(page, 'Lore of the Lense').scrollIntoViewIfNeeded();
+    await captureScreen(page, 'import-preview-missing-options');
+
+    await findText(page, 'Watchfire Tower').scrollIntoViewIfNeeded();
     await captureScreen(page, 'import-preview-points');
 
     await tapControl(page, 'Choose unit');
@@ -114,4 +117,9 @@ test('web link', async ({page, launchApp}) => {
 
     await tapControl(page, 'Revoke');
     await captureScreen(page, 'share-web-revoke');
+
+    await relaunchApp(page);
+    await tapControl(page, 'More', 'tab');
+    await tapControl(page, /^Web links/);
+    await captureScreen(page, 'share-web-links');
 });

@@ -14,6 +14,7 @@ import {
 import {createFactionRules} from '../rules/index.js';
 import {ListImportError} from './importError.js';
 import {matchLinkedList} from './link/listLink.js';
+import {checkDraftSize, countUnitLines} from './matching/draft.js';
 import {inferFactionId} from './matching/factionInference.js';
 import {matchParsedList} from './matching/matchList.js';
 
@@ -28,9 +29,8 @@ import {matchParsedList} from './matching/matchList.js';
  * @property {number} unlistedPoints How far the printed total exceeds what the lines account for, as in a partial copy.
  */
 
-/** Units, options and weapons of one list. A catalogue's every unit with its weapons is about 600. */
+/** Units, options and weapons of one list. */
 const MAX_ENTRY_COUNT = 2000;
-const MAX_UNIT_COUNT = 200;
 
 /** Exporters often omit the cost of a formation or lore, so a gap up to this size is not a missing line. */
 const MAX_UNPRINTED_OPTION_POINTS = 80;
@@ -123,15 +123,12 @@ export function importList(sourceList, snapshot, environment, corrections = new 
     const draft = sourceList.isLink
         ? matchLinkedList(sourceList, factionRules)
         : matchParsedList(sourceList, factionRules, {aliases: snapshot.aliases, corrections});
-    const unitLineCount = draft.units.length + draft.regimentsOfRenown.length + draft.unmatchedLines.length;
-    if (Math.max(unitLineCount, draft.skippedOptions.length) > MAX_UNIT_COUNT) {
-        throw new ListImportError('tooManyLines');
-    }
+    checkDraftSize(draft);
 
     const built = buildList(draft, createDraftList(draft, sourceList, factionRules), environment);
     const list = markListReviewed(built.list, factionRules);
     const unlistedPoints = sourceList.isLink ? 0 : countUnlistedPoints(sourceList, list);
-    if (unitLineCount === 0 && (sourceList.printedPoints === null || unlistedPoints > 0)) {
+    if (countUnitLines(draft) === 0 && (sourceList.printedPoints === null || unlistedPoints > 0)) {
         throw new ListImportError(unlistedPoints > 0 ? 'truncated' : 'notAList');
     }
 

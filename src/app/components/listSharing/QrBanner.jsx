@@ -8,8 +8,9 @@ import {HERALDRY_COLORS, RADII, SPACING} from 'app/theme';
 
 /** A camera needs dark modules on a light ground, in both themes. */
 const CODE_COLORS = {module: '#131110', ground: '#FFFDF7'};
+const MIN_SIZE = 208;
+const MAX_SIZE = 248;
 const QUIET_ZONE = 16;
-const BANNER_PADDING = 26;
 
 /** The height of everything in the sheet other than the code. */
 const SURROUNDING_HEIGHT = 500;
@@ -26,21 +27,28 @@ const SURROUNDING_HEIGHT = 500;
 export function QrBanner({resolvedList, value, icon, message}) {
     const {list, armyOfRenownName, factionName, totalPoints, dropCount} = resolvedList;
     const faction = useFaction(list.factionId);
-    const size = clamp(useWindowDimensions().height - SURROUNDING_HEIGHT, 208, 248);
+    const size = clamp(useWindowDimensions().height - SURROUNDING_HEIGHT, MIN_SIZE, MAX_SIZE);
+    // On a short display, wrapped titles would push the code out of view.
+    const lineCount = size === MAX_SIZE ? 2 : 1;
 
     return (
-        <View style={[styles.banner, {width: size + 2 * BANNER_PADDING}]}>
+        <View style={styles.banner}>
             <BannerRod style={styles.rod} />
             <FactionPanel faction={faction} edgeDepth={20}>
                 <View style={styles.titles}>
-                    <Text variant="figureSmall" color="onFaction" align="center" isProportional numberOfLines={2}>
+                    <Text
+                        variant="figureSmall"
+                        color="onFaction"
+                        align="center"
+                        isProportional
+                        numberOfLines={lineCount}>
                         {list.name}
                     </Text>
-                    <Text variant="caption" color="onFaction" align="center">
+                    <Text variant="caption" color="onFaction" align="center" numberOfLines={lineCount}>
                         {joinDetails([
                             armyOfRenownName ?? factionName,
                             `${totalPoints} pts`,
-                            formatCount(dropCount, 'drop'),
+                            lineCount > 1 && formatCount(dropCount, 'drop'),
                         ])}
                     </Text>
                 </View>
@@ -68,7 +76,7 @@ export function QrBanner({resolvedList, value, icon, message}) {
 }
 
 const styles = StyleSheet.create({
-    banner: {alignSelf: 'center', paddingTop: SPACING.gap},
+    banner: {width: 300, maxWidth: '92%', alignSelf: 'center', paddingTop: SPACING.gap},
     rod: {marginHorizontal: -SPACING.card},
     titles: {gap: 2, paddingHorizontal: SPACING.screen, paddingTop: SPACING.screen, paddingBottom: SPACING.card},
     tile: {marginBottom: 20, padding: QUIET_ZONE, borderRadius: RADII.field},

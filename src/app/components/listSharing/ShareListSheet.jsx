@@ -29,10 +29,10 @@ const SUBTITLES_BY_FORMAT = {
 
 const WEB_PLACEHOLDERS_BY_STATUS = {
     offline: {icon: WifiOff, message: 'A web link needs a connection. The full list’s code works without one.'},
-    signedOut: {icon: Globe, message: 'Sign in to put this list on a web page.'},
+    signedOut: {icon: Globe, message: 'Sign in to give this list a page that anyone can open.'},
     loading: {icon: Globe, message: 'Getting the link…'},
     premiumRequired: {icon: Globe, message: 'A web link needs Premium on this account.'},
-    failed: {icon: CircleAlert, message: 'The link couldn’t be made ready. Check your connection.'},
+    failed: {icon: CircleAlert, message: 'The server didn’t return a link. Check your connection.'},
     unpublished: {icon: Globe, message: 'Anyone with the link can read this list, until you revoke it.'},
 };
 
@@ -121,8 +121,12 @@ function LoadedShareListSheet({listId, resolvedList, onSignIn, onClose}) {
                     />
                 )}
                 {format === 'summary' && (
-                    <Card isPadded>
-                        <Text selectable>{summary}</Text>
+                    <Card isPadded style={styles.summary}>
+                        {summary.split('\n').map((line, index) => (
+                            <Text key={index} variant={index === 0 ? 'strong' : 'body'}>
+                                {line}
+                            </Text>
+                        ))}
                     </Card>
                 )}
                 {format === 'web' && (
@@ -168,5 +172,6 @@ export function ShareListSheet({list, ...sheetProps}) {
 }
 
 const styles = StyleSheet.create({
+    summary: {gap: SPACING.gap},
     footer: {flex: 1, gap: SPACING.card},
 });

@@ -1,12 +1,10 @@
-import {useIsFocused, usePreventRemove} from '@react-navigation/native';
-import {useState} from 'react';
 import {findListLink} from 'core/listFormats';
-import {ConfirmationSheet} from 'app/components';
 import {ImportScreen} from 'app/screens/listImport/ImportScreen';
 import {LinkPreviewScreen} from 'app/screens/listImport/LinkPreviewScreen';
 import {ImportPreviewScreen} from 'app/screens/listImport/preview/ImportPreviewScreen';
 import {PremiumRoute} from '../PremiumRoute';
 import {openTab} from '../tabs';
+import {TypedTextGuard} from '../TypedTextGuard';
 
 /** ImportList, then ImportPreview. */
 const IMPORT_ROUTE_COUNT = 2;
@@ -29,29 +27,17 @@ function createPreviewProps(navigation, {gameId, isForNewGame}) {
 }
 
 function TextImport({navigation, gameId, isForNewGame}) {
-    const [hasTypedText, setHasTypedText] = useState(false);
-    const [blockedAction, setBlockedAction] = useState(null);
-    usePreventRemove(useIsFocused() && hasTypedText, ({data}) => setBlockedAction(data.action));
-
     return (
-        <>
-            <ImportScreen
-                isForOpponent={Boolean(gameId || isForNewGame)}
-                onPreview={(source) => navigation.navigate('ImportPreview', {source, gameId, isForNewGame})}
-                onTypedTextChange={setHasTypedText}
-                onClose={navigation.goBack}
-            />
-            {blockedAction && (
-                <ConfirmationSheet
-                    title="Discard this text?"
-                    message="It hasn’t been imported."
-                    confirmLabel="Discard text"
-                    cancelLabel="Keep editing"
-                    onConfirm={() => navigation.dispatch(blockedAction)}
-                    onClose={() => setBlockedAction(null)}
+        <TypedTextGuard navigation={navigation} title="Discard this text?">
+            {(setHasTypedText) => (
+                <ImportScreen
+                    isForOpponent={Boolean(gameId || isForNewGame)}
+                    onPreview={(source) => navigation.navigate('ImportPreview', {source, gameId, isForNewGame})}
+                    onTypedTextChange={setHasTypedText}
+                    onClose={navigation.goBack}
                 />
             )}
-        </>
+        </TypedTextGuard>
     );
 }
 

@@ -59,7 +59,7 @@ export function ImportScreen({isForOpponent, onPreview, onTypedTextChange, onClo
             <ScreenHeader title={isForOpponent ? 'Import their list' : 'Import a list'} onClose={onClose} />
             <ScreenContent contentContainerStyle={styles.content}>
                 <Text color="textSecondary">
-                    Paste a list from any army builder, or choose a file. You’ll see a preview before anything is saved.
+                    Paste a list or a Warhost link, or choose a file. You’ll see a preview before anything is saved.
                 </Text>
                 <TextInputField
                     accessibilityLabel="List text"

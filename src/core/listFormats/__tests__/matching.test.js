@@ -127,6 +127,10 @@ describe('a line that matches nothing', () => {
         expect(units).toMatchObject([{size: 10, isGeneral: false}]);
     });
 
+    test('an unknown bullet with a unit’s cost is an unmatched line, not an enhancement', () => {
+        expect(importText('Highbeacon Wardens\nLampwright (120)\n- Moon Archers (300)').unmatchedLines).toHaveLength(1);
+    });
+
     test('the members of an unmatched leader become unassigned', () => {
         expect(importText('Highbeacon Wardens\nRegiment 1\nMoon King (300)\nTower Ensign (90)').units).toMatchObject([
             {role: 'unassigned'},

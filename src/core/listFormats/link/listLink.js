@@ -1,6 +1,6 @@
 import countBy from 'lodash/countBy.js';
 import {getCurrentSeason} from '../../rules/index.js';
-import {addSkippedOption, createDraft} from '../matching/draft.js';
+import {addSkippedOption, checkDraftSize, createDraft} from '../matching/draft.js';
 import {encodeListLink, hashId} from './linkCodec.js';
 
 /** The capacity of the largest QR code, version 40 at error correction level L. */
@@ -69,6 +69,7 @@ function resolveChoice(draft, items, hash, kind) {
     const item = findByHash(items, hash);
     if (!item) {
         addSkippedOption(draft, {kind});
+        checkDraftSize(draft);
     }
     return item ? [item] : [];
 }

@@ -74,7 +74,10 @@ export function createMatchContext(parsedList, factionRules, {aliases, correctio
 
     return {
         draft: createDraft(parsedList, army, season),
+        parsedList,
         factionRules,
+        hasCosts: entries.some((entry) => entry.points !== null),
+        hasRegiments: entries.some((entry) => entry.section === 'regiment'),
         /** @type {Entry[]} */
         entries: entries.filter((entry) => entry !== armyEntry),
         unitFinder: createUnitFinder(factionRules, army, resolveAlias),

@@ -6,9 +6,9 @@ import {analyzeName, containsWords, findByName, findNearest, indexNames} from '.
 /** Exports print the warscroll's name for a unit that the army qualifies, such as `Name (Hero)`. */
 function indexUnits(factionRules, army) {
     const unitNames = indexNames(army.units);
-    const warscrollNames = unitNames.flatMap((unitName) => {
-        const [{key, spelling, words}] = indexNames([factionRules.warscrollsById.get(unitName.item.warscrollId)]);
-        return key === unitName.key ? [] : {...unitName, key, spelling, words};
+    const warscrollNames = unitNames.flatMap(({item, key, realm, modelCount}) => {
+        const [warscrollName] = indexNames([factionRules.warscrollsById.get(item.warscrollId)]);
+        return warscrollName.key === key ? [] : {...warscrollName, item, realm, modelCount};
     });
     return sortBy([...unitNames, ...warscrollNames], (name) => name.modelCount !== null);
 }

@@ -11,7 +11,7 @@ import {parseTextLists} from './textList.js';
 
 const WEB_ADDRESS_PATTERN = /^https?:\/\/\S+$/i;
 const SUMMARY_PATTERN = / pts · \d+ drops?\s+• /;
-const REPLACEMENT_CHARACTER = '\uFFFD';
+const CODE_FENCE_PATTERN = /^```(?:json|xml)?|```$/gi;
 
 function checkNotEmpty(text) {
     if (text.trim() === '') {
@@ -21,7 +21,7 @@ function checkNotEmpty(text) {
 
 function parseLists(untrimmedText, factions) {
     checkNotEmpty(untrimmedText);
-    const text = untrimmedText.trim();
+    const text = untrimmedText.trim().replace(CODE_FENCE_PATTERN, '').trim();
     if (text.includes('\0') || /^(?:%PDF|\{\\rtf)/.test(text)) {
         throw new ListImportError('binary');
     }
@@ -40,13 +40,12 @@ function parseLists(untrimmedText, factions) {
     return isRosterText(text) ? [parseRoster(text, findFaction)] : parseTextLists(untrimmedText, findFaction);
 }
 
+/** `decodeURIComponent` is the one UTF-8 decoder on Hermes that rejects other encodings instead of garbling them. */
 function decodeUtf8(bytes) {
     try {
-        const text = strFromU8(bytes);
-        return text.includes(REPLACEMENT_CHARACTER) ? null : text;
+        return decodeURIComponent(escape(strFromU8(bytes, true)));
     } catch {
-        // Without TextDecoder, as on Hermes, fflate throws where it would otherwise substitute.
-        return null;
+        throw new ListImportError('binary');
     }
 }
 
@@ -89,9 +88,5 @@ export function readListFile({name, bytes}, factions) {
     if (bytes.length > MAX_INPUT_BYTE_COUNT) {
         throw new ListImportError('tooLarge', {byteCount: bytes.length, fileName: name});
     }
-    const text = decodeUtf8(isArchive(bytes) ? extractRoster(bytes) : bytes);
-    if (text === null) {
-        throw new ListImportError('binary');
-    }
-    return parseLists(text, factions);
+    return parseLists(decodeUtf8(isArchive(bytes) ? extractRoster(bytes) : bytes), factions);
 }

@@ -20,6 +20,7 @@
  * @typedef {object} ParsedList
  * @property {string} title
  * @property {string | null} factionId Null when the list names no faction of the loaded rules.
+ * @property {boolean} hasFactionLine Stays false when the caller later fills in `factionId`.
  * @property {string | null} factionName As printed.
  * @property {string | null} seasonId
  * @property {number | null} printedPoints

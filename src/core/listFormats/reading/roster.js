@@ -101,6 +101,7 @@ function readRoster(document, findFaction) {
     return {
         title: getText(roster.name),
         factionId: findFaction(factionName)?.id ?? null,
+        hasFactionLine: true,
         factionName,
         seasonId: findSeasonId(getText(force.name)),
         printedPoints: getPoints(roster, 'cost') || null,

@@ -123,6 +123,7 @@ function readList(lines) {
     return {
         ...fields,
         title: preamble.title ?? '',
+        hasFactionLine: fields.factionId !== null,
         factionName: fields.factionName ?? factionEntry?.name ?? null,
         entries,
     };

@@ -49,7 +49,7 @@ function SourceListPreview({source, listIndex, onShowNextList, onBack, ...destin
                     tone="accent"
                     icon={Files}
                     title={`There are ${source.lists.length} lists here`}
-                    detail={`This is list ${listIndex + 1}. Only the one shown is imported.`}
+                    detail={`Only list ${listIndex + 1} will be imported.`}
                     actionLabel="Next list"
                     onAction={onShowNextList}
                 />

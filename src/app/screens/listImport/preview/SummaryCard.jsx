@@ -11,10 +11,11 @@ import {Card, CardItem, FactionEmblem, FigureRow, IconButton, TextEntrySheet} fr
  */
 export function SummaryCard({preview, sourceLabel, onRename}) {
     const {list, factionRules, resolvedList, unmatchedLines} = preview;
-    const {units, regimentsOfRenown, totalPoints} = resolvedList;
+    const {factionName, armyOfRenownName, fieldedUnits, totalPoints} = resolvedList;
     const [isRenaming, setIsRenaming] = useState(false);
+    const armyNames = [factionName, armyOfRenownName].filter((name) => name && name !== list.name);
     const figures = [
-        {value: units.length + regimentsOfRenown.length, label: 'matched', color: 'success'},
+        {value: fieldedUnits.length, label: 'matched', color: 'success'},
         {
             value: unmatchedLines.length,
             label: 'unmatched',
@@ -30,11 +31,7 @@ export function SummaryCard({preview, sourceLabel, onRename}) {
                     leading={<FactionEmblem faction={factionRules.faction} />}
                     title={list.name}
                     titleVariant="heading"
-                    detail={joinDetails([
-                        resolvedList.factionName,
-                        resolvedList.armyOfRenownName,
-                        `from ${sourceLabel}`,
-                    ])}
+                    detail={joinDetails([...armyNames, `${armyNames.length > 0 ? 'from' : 'From'} ${sourceLabel}`])}
                     action={
                         <IconButton
                             icon={Pencil}

@@ -66,7 +66,7 @@ export function UnmatchedLineCard({line, armyName, onCorrect, onChooseUnit}) {
             <View style={styles.body}>
                 <Explanation line={line} armyName={armyName} />
                 {(line.suggestion !== null || (isNamed && line.kind === 'unit')) && (
-                    <Row gap={0}>
+                    <Row>
                         <Button
                             label={line.suggestion ? 'Use suggestion' : 'Choose unit'}
                             icon={line.suggestion ? Check : Search}
@@ -76,7 +76,12 @@ export function UnmatchedLineCard({line, armyName, onCorrect, onChooseUnit}) {
                                 line.suggestion ? onCorrect(line.name, line.suggestion) : onChooseUnit(line)
                             }
                         />
-                        <Button label="Skip line" variant="text" onPress={() => setIsSkipped(true)} />
+                        <Button
+                            label="Skip line"
+                            variant="text"
+                            onPress={() => setIsSkipped(true)}
+                            style={styles.skipButton}
+                        />
                     </Row>
                 )}
             </View>
@@ -87,4 +92,5 @@ export function UnmatchedLineCard({line, armyName, onCorrect, onChooseUnit}) {
 const useStyles = createThemedStyles((colors) => ({
     header: {backgroundColor: colors.warningSubtle},
     body: {gap: SPACING.gap, padding: SPACING.card},
+    skipButton: {minWidth: '30%'},
 }));
