@@ -3,6 +3,7 @@ export {getEffectiveProfile, isWeaponComplete, listMissingCharacteristics} from 
 export {calculateDamage} from './calculateDamage.js';
 export {
     canTakeSide,
+    countModelsLeft,
     createCombatants,
     createUnitReference,
     formatCombatantName,
@@ -17,4 +18,4 @@ export {getMaxOptionCount, resolveWeaponKind} from './loadout.js';
 export * from './matchups.js';
 export * from './setup.js';
 export * from './sides.js';
-export {CRIT_NAMES} from './weaponAbilities.js';
+export {CRIT_NAMES, listAntiKeywords} from './weaponAbilities.js';

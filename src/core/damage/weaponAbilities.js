@@ -33,3 +33,13 @@ export function parseWeaponAbilities(abilities) {
         isCompanion: abilities.includes('Companion'),
     };
 }
+
+/**
+ * Returns the keywords against which any of a warscroll's weapons has Anti-X.
+ *
+ * @param {import('../ports/apiSchema').Warscroll} warscroll
+ * @returns {string[]}
+ */
+export function listAntiKeywords({weapons}) {
+    return parseWeaponAbilities(weapons.flatMap(({abilities}) => abilities)).antiKeywords;
+}

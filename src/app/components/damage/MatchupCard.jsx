@@ -4,6 +4,7 @@ import BowArrow from 'lucide-react-native/icons/bow-arrow';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Swords from 'lucide-react-native/icons/swords';
 import {calculateMatchup, createOddsRequest, formatProbability, resolveWeaponKind} from 'core/damage';
+import {useTextFit} from 'app/hooks/useTextFit';
 import {createThemedStyles, RADII, SPACING} from 'app/theme';
 import {FigureRow} from '../cards/FigureRow';
 import {Touchable} from '../controls/Touchable';
@@ -32,6 +33,7 @@ function listFigures({meanDamage, meanSlain, destroyProbability}) {
  */
 export function MatchupCard({attacker, target, onOpenOdds, prefersRanged = false, style}) {
     const styles = useStyles();
+    const nameVariant = useTextFit().isNarrow ? 'badge' : 'heading';
     const {isRanged} = resolveWeaponKind(attacker, prefersRanged);
     const matchup = useMemo(() => calculateMatchup(attacker, target, {isRanged}), [attacker, target, isRanged]);
     const figures = matchup && listFigures(matchup);
@@ -44,11 +46,11 @@ export function MatchupCard({attacker, target, onOpenOdds, prefersRanged = false
             onPress={() => onOpenOdds(createOddsRequest(attacker, target, {isRanged}))}
             style={[styles.card, style]}>
             <View style={styles.heading}>
-                <Text variant="heading" numberOfLines={1} style={styles.name}>
+                <Text variant={nameVariant} numberOfLines={1} style={styles.name}>
                     {attacker.name}
                 </Text>
                 <Icon source={isRanged ? BowArrow : Swords} size={16} color="accent" />
-                <Text variant="heading" numberOfLines={1} style={styles.name}>
+                <Text variant={nameVariant} numberOfLines={1} style={styles.name}>
                     {target.name}
                 </Text>
                 <View style={styles.link}>

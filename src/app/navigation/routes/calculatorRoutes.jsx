@@ -1,4 +1,4 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {createSetup, DEFAULT_SETUP} from 'core/damage';
 import {usePreference} from 'app/hooks';
 import {CalculatorScreen} from 'app/screens/calculator/CalculatorScreen';
@@ -7,7 +7,14 @@ import {HOME_TAB, openTab} from '../tabs';
 
 /** A change of tab unmounts this route, so a preference holds its inputs. */
 function CalculatorRoute({navigation}) {
-    const [setup, setSetup] = usePreference('calculatorSetup', DEFAULT_SETUP);
+    const [savedSetup, saveSetup] = usePreference('calculatorSetup', DEFAULT_SETUP);
+    const [setup, setSetup] = useState(savedSetup);
+    useEffect(() => {
+        if (setup !== savedSetup) {
+            saveSetup(setup);
+        }
+    }, [setup, savedSetup, saveSetup]);
+
     return (
         <CalculatorScreen setup={setup} onChange={setSetup} onOpenMatchups={() => navigation.navigate('Matchups')} />
     );

@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useCallback, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Grid from 'lucide-react-native/icons/grid-3x3';
@@ -46,12 +46,29 @@ function CalculatorHeader({setup, canSwap, onChange, onBack, onOpenMatchups}) {
     );
 }
 
+function ToolsCard({onCompare, onOpenMatchups}) {
+    const tools = [
+        {icon: Scale, title: 'Compare two attackers', detail: 'Another unit, or other bonuses', onPress: onCompare},
+        {icon: Grid, title: 'Matchups', detail: 'One list against another, unit by unit', onPress: onOpenMatchups},
+    ].filter(({onPress}) => onPress);
+
+    return (
+        tools.length > 0 && (
+            <Card style={styles.tools}>
+                {tools.map((tool) => (
+                    <CardItem key={tool.title} iconColor="accent" hasChevron {...tool} />
+                ))}
+            </Card>
+        )
+    );
+}
+
 /**
  * The damage calculator: a tab, or with `onBack` a screen pushed above another.
  *
  * @param {object} props
  * @param {import('core/damage/setup').CalculatorSetup} props.setup
- * @param {(setup: import('core/damage/setup').CalculatorSetup) => void} props.onChange
+ * @param {React.Dispatch<React.SetStateAction<import('core/damage/setup').CalculatorSetup>>} props.onChange
  * @param {() => void} [props.onBack]
  * @param {() => void} [props.onOpenMatchups]
  */
@@ -63,6 +80,15 @@ export function CalculatorScreen({setup, onChange, onBack, onOpenMatchups}) {
     const attacker = attackers[setup.attackerIndex];
     const analysis = results.analyses[results.attackerIndex];
     const isComparing = setup.attackers.length > 1;
+
+    const changeAttacker = useCallback(
+        (nextAttacker) => onChange((latest) => replaceAttacker(latest, nextAttacker)),
+        [onChange],
+    );
+    const changeTarget = useCallback(
+        (nextTarget) => onChange((latest) => ({...latest, target: nextTarget})),
+        [onChange],
+    );
 
     function compareAttackers() {
         onChange(startComparison(setup));
@@ -98,13 +124,13 @@ export function CalculatorScreen({setup, onChange, onBack, onOpenMatchups}) {
                         setup={attackerSetup}
                         attacker={attacker}
                         targetSide={target.side}
-                        onChange={(nextAttacker) => onChange(replaceAttacker(setup, nextAttacker))}
+                        onChange={changeAttacker}
                     />
                     <TargetSection
                         setup={setup.target}
                         target={target}
-                        attackingSide={attacker.side}
-                        onChange={(nextTarget) => onChange({...setup, target: nextTarget})}
+                        attackerWarscroll={attacker.unit?.warscroll}
+                        onChange={changeTarget}
                     />
                     <ModifierSection
                         setup={setup}
@@ -113,30 +139,7 @@ export function CalculatorScreen({setup, onChange, onBack, onOpenMatchups}) {
                         onChange={onChange}
                     />
                     <SaveTable analyses={results.analyses} targetSave={target.side?.profile.save} />
-                    {(!isComparing || onOpenMatchups) && (
-                        <Card style={styles.tools}>
-                            {!isComparing && (
-                                <CardItem
-                                    icon={Scale}
-                                    iconColor="accent"
-                                    title="Compare two attackers"
-                                    detail="Another unit, or other bonuses"
-                                    hasChevron
-                                    onPress={compareAttackers}
-                                />
-                            )}
-                            {onOpenMatchups && (
-                                <CardItem
-                                    icon={Grid}
-                                    iconColor="accent"
-                                    title="Matchups"
-                                    detail="One list against another, unit by unit"
-                                    hasChevron
-                                    onPress={onOpenMatchups}
-                                />
-                            )}
-                        </Card>
-                    )}
+                    <ToolsCard onCompare={isComparing ? undefined : compareAttackers} onOpenMatchups={onOpenMatchups} />
                 </ScreenContent>
                 {areFiguresHidden && !results.isLoading && <ResultBar analysis={analysis} />}
             </View>

@@ -9,16 +9,17 @@ import {useFactionRules} from 'app/hooks';
  * @typedef {object} LoadedSide
  * @property {Side | null} side Null while its warscroll is loading or unavailable.
  * @property {import('core/damage/combatants').ResolvedUnit | null} unit
- * @property {import('@tanstack/react-query').UseQueryResult} rulesQuery
+ * @property {boolean} isLoading
+ * @property {boolean} isError
+ * @property {() => void} refetch
  */
 
 function useLoadedSide(sideSetup, createSide) {
     const reference = sideSetup?.source === 'warscroll' ? sideSetup.unit : null;
-    const rulesQuery = useFactionRules(reference?.factionId);
-    const {data: rules} = rulesQuery;
+    const {data: rules, isLoading, isError, refetch} = useFactionRules(reference?.factionId);
     const unit = useMemo(() => reference && resolveUnit(reference, rules), [reference, rules]);
     const side = useMemo(() => (sideSetup ? createSide(sideSetup, unit) : null), [createSide, sideSetup, unit]);
-    return {side, unit, rulesQuery};
+    return useMemo(() => ({side, unit, isLoading, isError, refetch}), [side, unit, isLoading, isError, refetch]);
 }
 
 function useAnalysis(attacker, target) {
@@ -46,9 +47,7 @@ export function useCalculator(setup) {
 
     const attackerCount = useDeferredValue(setup.attackers.length);
     const attackerIndex = useDeferredValue(setup.attackerIndex);
-    const isLoading = useDeferredValue(
-        [firstAttacker, secondAttacker, target].some(({rulesQuery}) => rulesQuery.isLoading),
-    );
+    const isLoading = useDeferredValue([firstAttacker, secondAttacker, target].some((side) => side.isLoading));
     const analyses = useMemo(
         () => [firstAnalysis, secondAnalysis].slice(0, attackerCount),
         [firstAnalysis, secondAnalysis, attackerCount],

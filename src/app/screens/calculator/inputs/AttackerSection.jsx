@@ -1,4 +1,5 @@
 import xor from 'lodash/xor.js';
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {
     enterWeaponValues,
@@ -55,14 +56,15 @@ function UnitWeapon({weapon, setup, attacker: {side, unit}, targetSide, onChange
 /**
  * The attacker's inputs: a unit and its weapons, or manual weapon profiles.
  *
- * @param {object} props
- * @param {string} props.title
- * @param {import('core/damage/setup').AttackerSetup} props.setup
- * @param {import('../useCalculator').LoadedSide<import('core/damage/sides').CalculatorAttacker>} props.attacker
- * @param {import('core/damage/attack').TargetSide | null} props.targetSide
- * @param {(setup: import('core/damage/setup').AttackerSetup) => void} props.onChange
+ * @type {React.FC<{
+ *     title: string,
+ *     setup: import('core/damage/setup').AttackerSetup,
+ *     attacker: import('../useCalculator').LoadedSide<import('core/damage/sides').CalculatorAttacker>,
+ *     targetSide: import('core/damage/attack').TargetSide | null,
+ *     onChange: (setup: import('core/damage/setup').AttackerSetup) => void,
+ * }>}
  */
-export function AttackerSection({title, setup, attacker, targetSide, onChange}) {
+export const AttackerSection = memo(function AttackerSectionContent({title, setup, attacker, targetSide, onChange}) {
     function renderUnit(openPicker) {
         const {side, unit} = attacker;
         return (
@@ -110,7 +112,7 @@ export function AttackerSection({title, setup, attacker, targetSide, onChange}) 
             />
         </SourceSection>
     );
-}
+});
 
 const styles = StyleSheet.create({
     weaponKind: {margin: SPACING.gap},

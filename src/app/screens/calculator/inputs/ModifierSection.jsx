@@ -1,8 +1,12 @@
-import {useState} from 'react';
+import {memo, useCallback, useState} from 'react';
 import {changeModifiers} from 'core/damage';
 import {ChipRow, FilterChip, Section} from 'app/components';
 import {listModifierChips} from './modifierChips';
 import {ModifierSheet} from './ModifierSheet';
+
+const ModifierChip = memo(function ModifierChipContent({label, sideName, name, isOn, toggledValue, onChange}) {
+    return <FilterChip label={label} isSelected={isOn} onPress={() => onChange(sideName, {[name]: toggledValue})} />;
+});
 
 /**
  * Chips for both sides' modifiers, and the sheet that holds the rest.
@@ -11,28 +15,26 @@ import {ModifierSheet} from './ModifierSheet';
  * @param {import('core/damage/setup').CalculatorSetup} props.setup
  * @param {import('core/damage/sides').CalculatorAttacker | null} props.attackingSide
  * @param {import('core/damage/analysis').Odds | null} props.odds
- * @param {(setup: import('core/damage/setup').CalculatorSetup) => void} props.onChange
+ * @param {React.Dispatch<React.SetStateAction<import('core/damage/setup').CalculatorSetup>>} props.onChange
  */
 export function ModifierSection({setup, attackingSide, odds, onChange}) {
     const [isSheetOpen, setIsSheetOpen] = useState(false);
+    const applyChanges = useCallback(
+        (sideName, changes) => onChange((latest) => changeModifiers(latest, sideName, changes)),
+        [onChange],
+    );
 
     if (!attackingSide) {
         return null;
     }
     const chips = listModifierChips(attackingSide, setup.target.modifiers);
     const activeCount = chips.filter(({isOn}) => isOn).length;
-    const applyChanges = (sideName, changes) => onChange(changeModifiers(setup, sideName, changes));
 
     return (
         <Section title="Modifiers" caption={`${activeCount || 'None'} on`}>
             <ChipRow>
-                {chips.map(({label, sideName, isOn, toggledValues}) => (
-                    <FilterChip
-                        key={label}
-                        label={label}
-                        isSelected={isOn}
-                        onPress={() => applyChanges(sideName, toggledValues)}
-                    />
+                {chips.map((chip) => (
+                    <ModifierChip key={chip.label} {...chip} onChange={applyChanges} />
                 ))}
                 <FilterChip label="More…" onPress={() => setIsSheetOpen(true)} />
             </ChipRow>

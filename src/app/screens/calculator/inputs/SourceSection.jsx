@@ -10,18 +10,18 @@ const SOURCE_OPTIONS = [
     {value: 'manual', label: 'Manual'},
 ];
 
-function UnavailableUnit({rulesQuery, onChoose}) {
-    if (rulesQuery.isError) {
+function UnavailableUnit({loadedSide, onChoose}) {
+    if (loadedSide.isError) {
         return (
             <Notice
                 tone="danger"
                 title="This warscroll couldn’t be read"
                 actionLabel="Retry"
-                onAction={rulesQuery.refetch}
+                onAction={loadedSide.refetch}
             />
         );
     }
-    if (rulesQuery.isPending) {
+    if (loadedSide.isLoading) {
         return <LoadingState rowCount={2} />;
     }
     return (
@@ -68,7 +68,7 @@ export function SourceSection({
         return loadedSide.unit ? (
             renderUnit(openPicker)
         ) : (
-            <UnavailableUnit rulesQuery={loadedSide.rulesQuery} onChoose={openPicker} />
+            <UnavailableUnit loadedSide={loadedSide} onChoose={openPicker} />
         );
     }
 

@@ -1,6 +1,6 @@
-import uniq from 'lodash/uniq.js';
 import xor from 'lodash/xor.js';
-import {setTargetUnit} from 'core/damage';
+import {memo} from 'react';
+import {listAntiKeywords, setTargetUnit} from 'core/damage';
 import {formatKeyword} from 'core/rules';
 import {joinDetails} from 'core/text';
 import {Card, ToggleItem} from 'app/components';
@@ -36,13 +36,14 @@ function ManualTarget({profile, antiKeywords, onChange}) {
 /**
  * The target's inputs: a unit, or manual characteristics with the keywords that matter to the attacker.
  *
- * @param {object} props
- * @param {import('core/damage/setup').TargetSetup} props.setup
- * @param {import('../useCalculator').LoadedSide<import('core/damage/attack').TargetSide>} props.target
- * @param {import('core/damage/attack').AttackingSide | null} props.attackingSide
- * @param {(setup: import('core/damage/setup').TargetSetup) => void} props.onChange
+ * @type {React.FC<{
+ *     setup: import('core/damage/setup').TargetSetup,
+ *     target: import('../useCalculator').LoadedSide<import('core/damage/attack').TargetSide>,
+ *     attackerWarscroll?: import('core/ports/apiSchema').Warscroll,
+ *     onChange: (setup: import('core/damage/setup').TargetSetup) => void,
+ * }>}
  */
-export function TargetSection({setup, target, attackingSide, onChange}) {
+export const TargetSection = memo(function TargetSectionContent({setup, target, attackerWarscroll, onChange}) {
     function renderUnit(openPicker) {
         const {unit} = target;
         const detail = joinDetails([
@@ -71,9 +72,9 @@ export function TargetSection({setup, target, attackingSide, onChange}) {
             renderUnit={renderUnit}>
             <ManualTarget
                 profile={setup.manualProfile}
-                antiKeywords={uniq(attackingSide?.weapons.flatMap(({effects}) => effects.antiKeywords))}
+                antiKeywords={attackerWarscroll ? listAntiKeywords(attackerWarscroll) : []}
                 onChange={(manualProfile) => onChange({...setup, manualProfile})}
             />
         </SourceSection>
     );
-}
+});

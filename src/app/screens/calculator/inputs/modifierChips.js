@@ -5,7 +5,8 @@ import {CRIT_NAMES, formatThreshold} from 'core/damage';
  * @property {string} label
  * @property {'attacker' | 'target'} sideName
  * @property {boolean} isOn
- * @property {object} toggledValues The change to that side's modifiers that a tap makes.
+ * @property {string} name The key in that side's modifiers.
+ * @property {unknown} toggledValue The value that a tap sets.
  * @property {boolean} isCommon False for a chip that is shown only while it is on.
  */
 
@@ -24,7 +25,7 @@ export function formatModifier(value) {
 
 function createChipFactory(sideName, modifiers) {
     function createChip(label, name, {isOn, onValue, offValue, isCommon = true}) {
-        return {label, sideName, isOn, isCommon, toggledValues: {[name]: isOn ? offValue : onValue}};
+        return {label, sideName, isOn, isCommon, name, toggledValue: isOn ? offValue : onValue};
     }
 
     return {

@@ -1,7 +1,7 @@
 import {memo, useMemo, useState} from 'react';
 import {Animated, useWindowDimensions, View} from 'react-native';
-import {formatCombatantName, getHealthLeft} from 'core/damage';
-import {Text} from 'app/components';
+import {countModelsLeft, getHealthLeft} from 'core/damage';
+import {Span, Text} from 'app/components';
 import {useTextFit} from 'app/hooks/useTextFit';
 import {createThemedStyles, SPACING} from 'app/theme';
 import {MatchupCell, MatchupLegend} from './MatchupCell';
@@ -74,12 +74,14 @@ export const MatchupHeadings = memo(function MatchupHeadingsContent({targets, la
 
 function RowLabel({row: {attacker, isPartial}, height}) {
     const styles = useStyles();
+    const modelCount = countModelsLeft(attacker);
 
     return (
         <View style={[styles.rowLabel, {height}]}>
             <Text variant="badge" numberOfLines={2}>
                 {isPartial && '* '}
-                {formatCombatantName(attacker)}
+                {modelCount > 1 && <Span color="textTertiary">{modelCount} </Span>}
+                {attacker.name}
             </Text>
         </View>
     );

@@ -39,7 +39,7 @@ export const ResultCard = memo(function ResultCardContent({analysis: {odds, erro
 });
 
 const styles = StyleSheet.create({
-    card: {gap: 0, paddingTop: 4, paddingBottom: 10},
+    card: {gap: 6, paddingTop: 4, paddingBottom: 10},
     // As high as a result, so that the controls below keep their position.
-    noResult: {minHeight: 292, alignItems: 'center', justifyContent: 'center'},
+    noResult: {minHeight: 298, alignItems: 'center', justifyContent: 'center'},
 });
