@@ -5,6 +5,7 @@ import {BrandBanner} from 'app/components/premium/BrandBanner';
 import {useObservable, useServices} from 'app/hooks';
 import {useExternalPages} from 'app/hooks/useExternalPages';
 import {usePremium} from 'app/hooks/usePremium';
+import {useTextFit} from 'app/hooks/useTextFit';
 import {SPACING} from 'app/theme';
 
 function describePremium({status, expiresAt}) {
@@ -31,9 +32,18 @@ export function PremiumItem({onSubscribe}) {
     const premiumStatus = usePremium();
     const entitlement = useObservable(useServices().premium.entitlement);
     const {openSubscriptionSettings} = useExternalPages();
+    const {isNarrow} = useTextFit();
     const {isPremium, status} = premiumStatus;
     const {title, detail, actionLabel} = describePremium(premiumStatus);
     const isManagedElsewhere = isPremium && (!entitlement || entitlement.status === 'expired');
+    const button = !isManagedElsewhere && (
+        <Button
+            label={actionLabel}
+            variant={status === 'active' ? 'secondary' : 'primary'}
+            onPress={isPremium ? openSubscriptionSettings : onSubscribe}
+            style={isNarrow ? styles.buttonBelow : styles.buttonBeside}
+        />
+    );
 
     return (
         <CardItem
@@ -48,17 +58,9 @@ export function PremiumItem({onSubscribe}) {
                     <BrandBanner width={28} height={40} />
                 </View>
             }
-            action={
-                !isManagedElsewhere && (
-                    <Button
-                        label={actionLabel}
-                        variant={status === 'active' ? 'secondary' : 'primary'}
-                        onPress={isPremium ? openSubscriptionSettings : onSubscribe}
-                        style={styles.button}
-                    />
-                )
-            }
-        />
+            action={!isNarrow && button}>
+            {isNarrow && button}
+        </CardItem>
     );
 }
 
@@ -66,5 +68,6 @@ const styles = StyleSheet.create({
     row: {minHeight: 76},
     mark: {width: 40, alignItems: 'center'},
     rod: {width: 44},
-    button: {minWidth: 108, marginRight: SPACING.gap},
+    buttonBelow: {marginTop: 6, marginBottom: 3},
+    buttonBeside: {minWidth: 108, marginRight: SPACING.gap},
 });
