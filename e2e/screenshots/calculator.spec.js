@@ -77,11 +77,7 @@ test('warscrolls and a comparison', async ({page, launchApp}) => {
 });
 
 test('the unit picker and unusual warscrolls', async ({page, launchApp}) => {
-    await openCalculator(
-        {page, launchApp},
-        {attacker: {...KNIGHTS, warscrollId: 'removed'}, isRanged: true},
-        createListRecords(),
-    );
+    await openCalculator({page, launchApp}, {attacker: {...KNIGHTS, warscrollId: 'removed'}}, createListRecords());
     await captureScreen(page, 'calculator-removed-unit');
     await tapControl(page, 'Choose another');
     await captureScreen(page, 'calculator-picker-factions');

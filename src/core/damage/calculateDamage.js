@@ -51,11 +51,14 @@ import {countMaxAttacks, MAX_ATTACK_COUNT} from './limits.js';
 
 const NO_MODIFIERS = {hit: 0, wound: 0, save: 0};
 
-function createInputRolls({weapons, modifiers = NO_MODIFIERS, target}) {
+function assertAttackLimit(weapons) {
     const attackCount = countMaxAttacks(weapons);
     if (attackCount > MAX_ATTACK_COUNT) {
         throw new RangeError(`weapons must make at most ${MAX_ATTACK_COUNT} attacks, received ${attackCount}`);
     }
+}
+
+function createInputRolls({weapons, modifiers = NO_MODIFIERS, target}) {
     return weapons
         .filter(({modelCount}) => modelCount > 0)
         .map((weapon) => createWeaponRolls(weapon, modifiers, target));
@@ -123,6 +126,7 @@ export function calculateMeanDamage(input) {
  * @returns {CarryOverResult}
  */
 export function calculateDamageWithCarryOver(input) {
+    assertAttackLimit(input.weapons);
     return resolveWithCarryOver(createInputRolls(input), input.target);
 }
 
@@ -135,6 +139,7 @@ export function calculateDamageWithCarryOver(input) {
  * @throws {SyntaxError} When `attacks` or `damage` is malformed.
  */
 export function calculateDamage(input) {
+    assertAttackLimit(input.weapons);
     const weaponRolls = createInputRolls(input);
     const casualties = summarizeCasualties(allocateWithoutCarryOver(weaponRolls, input.target), input.target);
     return {

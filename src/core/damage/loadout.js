@@ -1,7 +1,11 @@
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import {countWeapons, hasKeyword, scaleCountToSize} from '../rules/index.js';
+import {isWeaponComplete} from './attack.js';
+import {calculateMeanDamage} from './calculateDamage.js';
 import {parseWeaponAbilities} from './weaponAbilities.js';
+
+const REFERENCE_TARGET = {save: 4, wardSave: null};
 
 /**
  * A weapon and the models that attack with it. A null characteristic awaits the player's value.
@@ -82,17 +86,25 @@ export function listCarriedWeapons(combatant, isRanged) {
     return assignChampions(removeCasualties(weapons, size, modelsLeft), warscroll, size);
 }
 
+/** A weapon whose characteristics an ability sets is its unit's main weapon. */
+function rateWeapons(weapons) {
+    return weapons.every(isWeaponComplete) ? calculateMeanDamage({weapons, target: REFERENCE_TARGET}) : Infinity;
+}
+
 /**
  * Returns the kind of weapon that a combatant attacks with: the preferred kind, unless it has only the other.
  *
  * @param {import('./combatants.js').Combatant} combatant
- * @param {boolean} prefersRanged
+ * @param {boolean | null} [prefersRanged] Without a preference, the kind that deals more damage is used.
  * @returns {{isRanged: boolean, hasBothKinds: boolean}}
  */
 export function resolveWeaponKind(combatant, prefersRanged) {
-    const hasMelee = listCarriedWeapons(combatant, false).length > 0;
-    const hasRanged = listCarriedWeapons(combatant, true).length > 0;
-    return {isRanged: hasRanged && (prefersRanged || !hasMelee), hasBothKinds: hasMelee && hasRanged};
+    const meleeWeapons = listCarriedWeapons(combatant, false);
+    const rangedWeapons = listCarriedWeapons(combatant, true);
+    if (meleeWeapons.length === 0 || rangedWeapons.length === 0) {
+        return {isRanged: rangedWeapons.length > 0, hasBothKinds: false};
+    }
+    return {isRanged: prefersRanged ?? rateWeapons(rangedWeapons) > rateWeapons(meleeWeapons), hasBothKinds: true};
 }
 
 /**

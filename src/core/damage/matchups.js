@@ -100,6 +100,6 @@ export function calculateMatchupGrid(attackers, defenders, options = {}) {
  * @param {MatchupOptions} [options]
  * @returns {import('./setup.js').OddsRequest}
  */
-export function createOddsRequest(attacker, target, options = {}) {
-    return {attacker: createUnitReference(attacker), target: createUnitReference(target), ...options};
+export function createOddsRequest(attacker, target, {isRanged = false, hasCharged = false} = {}) {
+    return {attacker: createUnitReference(attacker), target: createUnitReference(target), isRanged, hasCharged};
 }

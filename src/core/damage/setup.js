@@ -9,7 +9,7 @@ import {DEFAULT_ATTACKER_MODIFIERS, DEFAULT_TARGET_MODIFIERS} from './modifiers.
  * @property {'warscroll' | 'manual'} source The inputs of the other source are kept.
  * @property {ManualWeapon[]} manualWeapons
  * @property {UnitReference | null} unit
- * @property {boolean} isRanged Applies when the unit has both kinds of weapon.
+ * @property {boolean | null} isRanged For a unit with both kinds of weapon; null selects the stronger kind.
  * @property {number[]} excludedWeaponIndexes
  * @property {Record<number, Partial<ManualWeapon>>} enteredValuesByWeaponIndex For characteristics that the warscroll lacks.
  * @property {import('./modifiers.js').AttackerModifiers} modifiers
@@ -44,7 +44,7 @@ export const DEFAULT_SETUP = {
             source: 'manual',
             manualWeapons: [DEFAULT_MANUAL_WEAPON],
             unit: null,
-            isRanged: false,
+            isRanged: null,
             excludedWeaponIndexes: [],
             enteredValuesByWeaponIndex: {},
             modifiers: {...DEFAULT_ATTACKER_MODIFIERS, hasChampion: false},
@@ -83,6 +83,7 @@ export function setAttackerUnit(attacker, unit) {
     return {
         ...setAttackerSource(attacker, 'warscroll'),
         unit,
+        isRanged: null,
         excludedWeaponIndexes: [],
         enteredValuesByWeaponIndex: {},
     };
@@ -196,11 +197,11 @@ export function swapUnits(setup) {
  * @param {OddsRequest} [request]
  * @returns {CalculatorSetup}
  */
-export function createSetup({attacker, target, isRanged = false, hasCharged = false} = {}) {
+export function createSetup({attacker, target, isRanged = null, hasCharged = false} = {}) {
     const [defaultAttacker] = DEFAULT_SETUP.attackers;
-    const manualAttacker = {...defaultAttacker, isRanged, modifiers: {...defaultAttacker.modifiers, hasCharged}};
+    const manualAttacker = {...defaultAttacker, modifiers: {...defaultAttacker.modifiers, hasCharged}};
     return {
-        attackers: [attacker ? setAttackerUnit(manualAttacker, attacker) : manualAttacker],
+        attackers: [attacker ? {...setAttackerUnit(manualAttacker, attacker), isRanged} : manualAttacker],
         attackerIndex: 0,
         target: target ? setTargetUnit(DEFAULT_SETUP.target, target) : DEFAULT_SETUP.target,
     };

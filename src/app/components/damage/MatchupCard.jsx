@@ -28,10 +28,10 @@ function listFigures({meanDamage, meanSlain, destroyProbability}) {
  * @param {import('core/damage/combatants').Combatant} props.attacker
  * @param {import('core/damage/combatants').Combatant} props.target
  * @param {(request: import('core/damage/setup').OddsRequest) => void} props.onOpenOdds
- * @param {boolean} [props.prefersRanged] Applies when the attacker has both kinds of weapon.
+ * @param {boolean} [props.prefersRanged] For an attacker with both kinds of weapon; the default is its stronger kind.
  * @param {object} [props.style]
  */
-export function MatchupCard({attacker, target, onOpenOdds, prefersRanged = false, style}) {
+export function MatchupCard({attacker, target, onOpenOdds, prefersRanged, style}) {
     const styles = useStyles();
     const nameVariant = useTextFit().isNarrow ? 'badge' : 'heading';
     const {isRanged} = resolveWeaponKind(attacker, prefersRanged);

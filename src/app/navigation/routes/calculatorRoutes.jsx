@@ -9,11 +9,7 @@ import {HOME_TAB, openTab} from '../tabs';
 function CalculatorRoute({navigation}) {
     const [savedSetup, saveSetup] = usePreference('calculatorSetup', DEFAULT_SETUP);
     const [setup, setSetup] = useState(savedSetup);
-    useEffect(() => {
-        if (setup !== savedSetup) {
-            saveSetup(setup);
-        }
-    }, [setup, savedSetup, saveSetup]);
+    useEffect(() => saveSetup(setup), [setup, saveSetup]);
 
     return (
         <CalculatorScreen setup={setup} onChange={setSetup} onOpenMatchups={() => navigation.navigate('Matchups')} />

@@ -66,6 +66,15 @@ describe('analyzeAttack', () => {
     });
 });
 
+test.each([
+    ['marchland-arbalests', true],
+    ['beacon-spears', false],
+])('without a choice, %s has isRanged %s', (warscrollId, expected) => {
+    const [attacker] = createSetup({attacker: createReference(warscrollId)}).attackers;
+
+    expect(createAttackingSide(attacker, resolveUnit(attacker.unit, rules)).isRanged).toBe(expected);
+});
+
 describe('resolveUnit', () => {
     test('uses the price of an Army of Renown', () => {
         expect(resolveUnit(createReference('lantern-knights', {armyId: 'the-dawn-ride'}), rules).points).toBe(220);
