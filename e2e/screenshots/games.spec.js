@@ -66,7 +66,7 @@ test('season set-up and the first round', async ({page, launchApp}) => {
 });
 
 test('season play', async ({page, launchApp}) => {
-    await launchApp({records: [createGameRecord({round: 3, seed: 5})]});
+    await launchApp({records: [createGameRecord({round: 3, seed: 359})]});
     await captureScreen(page, 'tracker');
     await page
         .getByRole('button', {name: /^Their card/})

@@ -63,7 +63,7 @@ export function GameReport({record, onBack, onGameClosed}) {
                     />
                 )}
                 {playedRounds.length > 0 && (
-                    <Section title={isNarrow ? 'Rounds' : 'Round by round'} caption={describeLead(state)}>
+                    <Section title="Round by round" caption={isNarrow ? null : describeLead(state)}>
                         <ScoreChart state={state} rounds={playedRounds} />
                     </Section>
                 )}

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {BannerEntrance, IconButton, Row, Text} from 'app/components';
 import {useGameFactions} from 'app/hooks/useGameFactions';
+import {useIsNarrowLayout} from 'app/hooks/useIsNarrowLayout';
 import {SPACING} from 'app/theme';
 import {describeGame, describeOutcome, getSideName, getSideSetup, sumPoints} from 'core/games';
 import {PanelPair, ScorePanel} from '../ScorePanels';
@@ -15,12 +16,13 @@ import {PanelPair, ScorePanel} from '../ScorePanels';
  */
 export function ReportHeader({outcome, onBack, onShare}) {
     const insets = useSafeAreaInsets();
+    const longTitleVariant = useIsNarrowLayout() ? 'title' : 'display';
 
     return (
         <Row gap={0} style={[styles.header, {marginTop: insets.top}]}>
             <IconButton icon={ChevronLeft} color="textPrimary" accessibilityLabel="Back" onPress={onBack} />
             <Text
-                variant={outcome.margin ? 'display' : 'figureLarge'}
+                variant={outcome.margin ? longTitleVariant : 'figureLarge'}
                 color={outcome.result === 'win' ? 'accent' : 'textPrimary'}
                 role="heading"
                 align="center"
@@ -43,6 +45,7 @@ export function ReportHeader({outcome, onBack, onShare}) {
 export function ReportPanels({state}) {
     const {game} = state;
     const factions = useGameFactions(game);
+    const separator = useIsNarrowLayout() ? '\n' : ' · ';
 
     function renderPanel(side, index) {
         return (
@@ -51,7 +54,10 @@ export function ReportPanels({state}) {
                     <Text variant="badge" color="onFaction" align="center" style={styles.breakdown}>
                         {game.isManualEntry
                             ? getSideSetup(game, side).factionName
-                            : `Objectives\u00a0${sumPoints(state, side, 'objectivePoints')} · Tactics\u00a0${sumPoints(state, side, 'tacticPoints')}`}
+                            : [
+                                  `Objectives ${sumPoints(state, side, 'objectivePoints')}`,
+                                  `Tactics ${sumPoints(state, side, 'tacticPoints')}`,
+                              ].join(separator)}
                     </Text>
                 </ScorePanel>
             </BannerEntrance>

@@ -39,13 +39,28 @@ function FuryFigure({icon, label, value}) {
 }
 
 function FuryRow({tracker: {state, openSheet}, side}) {
+    const styles = useStyles();
     const {furyLevel, rageDice} = getResources(state, side);
+
+    // The starting levels depend on who attacks.
+    if (!state.game.attacker) {
+        return (
+            <Touchable
+                aria-label={`${POSSESSIVES[side]} fury: Set up fury`}
+                onPress={() => openSheet('fury')}
+                style={styles.fury}>
+                <Text variant="label" color="accent">
+                    Set up fury
+                </Text>
+            </Touchable>
+        );
+    }
 
     return (
         <Touchable
             aria-label={`${POSSESSIVES[side]} fury level: ${furyLevel}, rage dice: ${rageDice}`}
             onPress={() => openSheet('fury')}
-            style={useStyles().fury}>
+            style={styles.fury}>
             <FuryFigure icon={Flame} label="Fury" value={furyLevel} />
             <FuryFigure icon={Dices} label="Rage" value={rageDice} />
         </Touchable>

@@ -146,7 +146,7 @@ const useStyles = createThemedStyles((colors) => ({
     },
     labelledPill: {flexShrink: 1, paddingHorizontal: 7},
     prominentPill: {backgroundColor: colors.emblemBorder},
-    compactPanel: {flexGrow: 1, minHeight: 72, paddingHorizontal: 11, paddingBottom: 16},
+    compactPanel: {flexGrow: 1, minHeight: 72, paddingHorizontal: 11, paddingBottom: 18},
     compactRow: {alignSelf: 'stretch', justifyContent: 'space-between', marginTop: 3},
     compactScore: {marginTop: -8, marginBottom: -6, marginRight: -4},
 }));

@@ -4,13 +4,15 @@ import {SPACING} from 'app/theme';
 import {getResources, SIDES} from 'core/games';
 import {POSSESSIVES} from '../../sideWords';
 import {ResourceStepper} from '../ResourceStepper';
+import {AttackerControl} from './AttackerControl';
 
 /**
  * Both sides' fury level and rage dice, together because one side's dice often change the other's fury.
  *
  * @param {import('./TrackerSheet').TrackerSheetProps} props
  */
-export function FurySheet({tracker: {state, dispatch}, onClose}) {
+export function FurySheet({tracker, onClose}) {
+    const {state, dispatch} = tracker;
     const maxLevel = state.game.season.furyRules?.maxLevel;
 
     return (
@@ -19,6 +21,7 @@ export function FurySheet({tracker: {state, dispatch}, onClose}) {
             subtitle="Fury carries over. Each round, it gives you new rage dice."
             footer={<Button label="Done" flex={1} onPress={onClose} />}
             onClose={onClose}>
+            <AttackerControl tracker={tracker} />
             <View style={styles.columns}>
                 {SIDES.map((side) => (
                     <Field key={side} label={`${POSSESSIVES[side]} army`} style={styles.column}>

@@ -1,9 +1,10 @@
 import {useState} from 'react';
 import {BottomSheet, Button, Text} from 'app/components';
 import {useHaptics} from 'app/hooks';
-import {editGameSetup, findFirstDeployedSide, findRerollingSide, setTurnOrder} from 'core/games';
+import {findFirstDeployedSide, findRerollingSide, setTurnOrder} from 'core/games';
 import {formatCount} from 'core/text';
 import {SideControl} from '../../SideControl';
+import {AttackerControl} from './AttackerControl';
 import {TurnOrderComparison} from './TurnOrderComparison';
 
 function describeStandings({me, opponent}) {
@@ -31,8 +32,9 @@ function RerollReminder({game}) {
  *
  * @param {import('./TrackerSheet').TrackerSheetProps & {round: number, initialPrioritySide?: import('core/games/sides').Side}} props
  */
-export function TurnOrderSheet({tracker: {state, dispatch}, round, initialPrioritySide, onClose}) {
+export function TurnOrderSheet({tracker, round, initialPrioritySide, onClose}) {
     const triggerHaptic = useHaptics();
+    const {state, dispatch} = tracker;
     const {game} = state;
     const roundState = state.rounds[round - 1];
     const isFirstRound = round === 1;
@@ -59,14 +61,7 @@ export function TurnOrderSheet({tracker: {state, dispatch}, round, initialPriori
                 </>
             }
             onClose={onClose}>
-            {isAttackerAsked && (
-                <SideControl
-                    label="Attacker · sets starting fury"
-                    setup={game}
-                    side={game.attacker}
-                    onChange={(attacker) => dispatch(editGameSetup, (setup) => ({...setup, attacker}))}
-                />
-            )}
+            {isAttackerAsked && <AttackerControl tracker={tracker} />}
             <SideControl
                 label={isFirstRound ? 'Who chooses?' : 'Who won priority?'}
                 setup={game}
