@@ -3,7 +3,7 @@ import {createSeedGame, createSeedHistory} from '../../dev/seed/games.js';
 import {createSeedList, createSeedLists} from '../../dev/seed/lists.js';
 import {createSeedPastGames} from '../../dev/seed/statistics.js';
 import {readSampleSnapshot} from '../../scripts/support/sampleSnapshot.js';
-import {captureScreen, tapControl, test} from '../support/app.js';
+import {captureScreen, findText, tapControl, test} from '../support/app.js';
 
 const LONG_NAME = 'The Exceedingly Long and Frankly Unnecessary Procession';
 
@@ -109,3 +109,13 @@ test('statistics of no games', async ({page, launchApp}) => {
     await openStatistics(page, launchApp, []);
     await captureScreen(page, 'statistics-empty');
 });
+
+for (const isPremium of [true, false]) {
+    test(`record of a list, ${isPremium ? 'premium' : 'free'}`, async ({page, launchApp}) => {
+        const listRecord = createRecord('list', createSeedList(snapshot, environment, 'gloamtide-court'));
+        const games = createSeedHistory(snapshot, environment, {gameCount: 7, listRecords: [listRecord]});
+        await launchApp({isPremium, records: [listRecord, ...games.map((game) => createRecord('game', game))]});
+        await findText(page, listRecord.body.name).click();
+        await captureSection(page, 'Record', isPremium ? 'statistics-list' : 'statistics-list-locked');
+    });
+}

@@ -28,6 +28,7 @@ function ListEditorRoute({route, navigation}) {
             onPlay={() => navigation.navigate('NewGame', {listId})}
             onReview={() => navigation.navigate('PointsReview', {listId, isAboveEditor: true})}
             onOpenMatchups={() => navigation.navigate('Matchups', {listId})}
+            onOpenStatistics={() => navigation.navigate('Statistics', {listId})}
             onSignIn={() => navigation.navigate('SignIn')}
             onOpenCopy={(copyId) => navigation.replace('ListEditor', {listId: copyId})}
             onOpenWarscroll={useCallback((params) => navigation.navigate('Warscroll', params), [navigation])}

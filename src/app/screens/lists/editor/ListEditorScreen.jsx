@@ -4,6 +4,7 @@ import {useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {validateList} from 'core/armyLists';
 import {Button, Divider, Screen, ScreenContent, ScreenFooter, StorageNotices} from 'app/components';
+import {ListResults} from 'app/components/statistics/ListResults';
 import {ConflictNotice} from 'app/components/sync/ConflictNotice';
 import {useRequirePremium} from 'app/hooks/usePremium';
 import {ListLoader} from '../ListLoader';
@@ -38,6 +39,7 @@ function ListEditor({
     onPlay,
     onReview,
     onOpenMatchups,
+    onOpenStatistics,
     onOpenCopy,
     onOpenWarscroll,
     onSignIn,
@@ -64,6 +66,7 @@ function ListEditor({
                 {resolvedList.army && <ArmyOptionsCard {...editorProps} />}
                 <Roster {...editorProps} />
                 <ListOverview {...editorProps} />
+                <ListResults listId={record.id} onOpenStatistics={onOpenStatistics} />
             </DividedContent>
             <ScreenFooter>
                 <Button label="Play" icon={Swords} variant="secondary" flex={4} onPress={onPlay} />
@@ -89,6 +92,7 @@ function ListEditor({
  * @param {() => void} props.onPlay
  * @param {() => void} props.onReview
  * @param {() => void} props.onOpenMatchups
+ * @param {() => void} props.onOpenStatistics
  * @param {() => void} props.onSignIn
  * @param {(listId: string) => void} props.onOpenCopy
  * @param {Parameters<typeof useListEditor>[2]} props.onOpenWarscroll Must be stable.
