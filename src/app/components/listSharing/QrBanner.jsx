@@ -78,7 +78,13 @@ export function QrBanner({resolvedList, value, icon, message}) {
 const styles = StyleSheet.create({
     banner: {width: 300, maxWidth: '92%', alignSelf: 'center', paddingTop: SPACING.gap},
     rod: {marginHorizontal: -SPACING.card},
-    titles: {gap: 2, paddingHorizontal: SPACING.screen, paddingTop: SPACING.screen, paddingBottom: SPACING.card},
+    titles: {
+        alignSelf: 'stretch',
+        gap: 2,
+        paddingHorizontal: SPACING.screen,
+        paddingTop: SPACING.screen,
+        paddingBottom: SPACING.card,
+    },
     tile: {marginBottom: 20, padding: QUIET_ZONE, borderRadius: RADII.field},
     code: {backgroundColor: CODE_COLORS.ground},
     placeholder: {

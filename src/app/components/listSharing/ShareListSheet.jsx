@@ -7,7 +7,7 @@ import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {resolveList} from 'core/armyLists';
 import {createListLink, formatListSummary, formatListText, MAX_QR_CODE_LENGTH} from 'core/listFormats';
-import {BottomSheet, Button, Card, IconButton, Notice, SegmentedControl, Text} from 'app/components';
+import {BottomSheet, Button, Card, IconButton, SegmentedControl, Text} from 'app/components';
 import {useFactionRules} from 'app/hooks';
 import {SPACING} from 'app/theme';
 import {QrBanner} from './QrBanner';
@@ -75,6 +75,18 @@ function LoadedShareListSheet({listId, resolvedList, onSignIn, onClose}) {
     );
     const web = useListWebLink({listId, list, text, isEnabled: format === 'web'});
 
+    const headerActionsByFormat = {
+        full: (
+            <IconButton
+                icon={Link}
+                accessibilityLabel="Copy app link"
+                onPress={() => copyText(appLink, 'App link copied')}
+            />
+        ),
+        web: web.webLink && web.status !== 'loading' && (
+            <Button label="Revoke" variant="text" onPress={() => setLinkToRevoke(web.webLink)} />
+        ),
+    };
     const footer = (
         <View style={styles.footer}>
             <SegmentedControl
@@ -101,15 +113,7 @@ function LoadedShareListSheet({listId, resolvedList, onSignIn, onClose}) {
             <BottomSheet
                 title="Share list"
                 subtitle={SUBTITLES_BY_FORMAT[format]}
-                headerTrailing={
-                    format === 'full' && (
-                        <IconButton
-                            icon={Link}
-                            accessibilityLabel="Copy app link"
-                            onPress={() => copyText(appLink, 'App link copied')}
-                        />
-                    )
-                }
+                headerTrailing={headerActionsByFormat[format]}
                 footer={footer}
                 onClose={onClose}>
                 {format === 'full' && (
@@ -134,14 +138,6 @@ function LoadedShareListSheet({listId, resolvedList, onSignIn, onClose}) {
                         resolvedList={resolvedList}
                         value={web.status === 'published' ? web.webLink.url : null}
                         {...WEB_PLACEHOLDERS_BY_STATUS[web.status]}
-                    />
-                )}
-                {format === 'web' && web.webLink && web.status !== 'loading' && (
-                    <Notice
-                        icon={Globe}
-                        title="Anyone with the link can read it"
-                        actionLabel="Revoke"
-                        onAction={() => setLinkToRevoke(web.webLink)}
                     />
                 )}
             </BottomSheet>

@@ -177,6 +177,12 @@ describe('the header', () => {
     });
 });
 
+test('a roster’s catalogue name selects the Army of Renown', () => {
+    const text = samples.ROSTER_JSON.replace('"Highbeacon Wardens"', '"Highbeacon Wardens - The Dawn Ride"');
+
+    expect(importText(text).list.armyId).toBe('the-dawn-ride');
+});
+
 test('a companion without a cost joins its regiment', () => {
     const {regiments} = importText('Gloamtide Court\nRegiment 1\nQueen Maren (380)\nThe Pale Handmaidens');
 

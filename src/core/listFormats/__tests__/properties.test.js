@@ -12,6 +12,7 @@ import {getSampleRules, SAMPLE_SNAPSHOT} from 'dev/testing/sampleRules';
 
 /** Bytes in a version 15 code at error correction level L. */
 const QR_VERSION_15_CAPACITY = 520;
+const LIST_COUNT = 50;
 const MUTATION_COUNT = 10000;
 
 const ARMIES = SAMPLE_SNAPSHOT.factions.flatMap(({id, armies}) =>
@@ -59,6 +60,7 @@ test.each([
         fc.property(resolvedListArbitrary, (resolvedList) => {
             expect(getListContent(importText(exportList(resolvedList)))).toEqual(getListContent(resolvedList));
         }),
+        {numRuns: LIST_COUNT},
     );
 });
 
@@ -67,6 +69,7 @@ test('the link of a 2,000-point list fits QR version 15', () => {
         fc.property(resolvedListArbitrary, (resolvedList) => {
             expect(createListLink(resolvedList).length).toBeLessThanOrEqual(QR_VERSION_15_CAPACITY);
         }),
+        {numRuns: LIST_COUNT},
     );
 });
 

@@ -7,6 +7,9 @@ const SEPARATOR_PATTERN = /( ?[,;] ?| and | & )/i;
 /** The most separators that one name is expected to contain. */
 const MAX_INNER_SEPARATOR_COUNT = 2;
 
+/** A line with more fragments is prose, and is not searched for names. */
+const MAX_FRAGMENT_COUNT = 12;
+
 function getIndex({optionIndex, draft}, kind) {
     const options = optionIndex.filter(({item}) => (kind ? item.kind === kind : item.kind !== 'enhancement'));
     return !kind || kind === 'battleTacticCard' ? [...options, ...indexNames(draft.season.battleTacticCards)] : options;
@@ -45,7 +48,8 @@ function splitNames(tokens, findOption) {
 function resolveNames(context, entry, index) {
     const findOption = (name) => chooseSeasonalOption(context.findItems(index, name), context.draft);
     const wholeName = removeCosts(entry.name);
-    const names = splitNames(wholeName.split(SEPARATOR_PATTERN), findOption);
+    const tokens = wholeName.split(SEPARATOR_PATTERN);
+    const names = tokens.length < 2 * MAX_FRAGMENT_COUNT ? splitNames(tokens, findOption) : [];
     const resolvedNames = names.map((name) => ({name, option: findOption(name)}));
     return resolvedNames.some(({option}) => option) ? resolvedNames : [{name: wholeName, option: undefined}];
 }

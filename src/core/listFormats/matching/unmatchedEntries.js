@@ -4,7 +4,7 @@ import {addLabelledOptions} from './options.js';
 import {suggestRegimentOfRenownName} from './regimentsOfRenown.js';
 import {suggestEnhancementName} from './unitDetails.js';
 
-/** An unknown bullet that costs more than this is a unit. */
+/** An unknown line that costs more than this is a unit. */
 const MAX_ENHANCEMENT_POINTS = 40;
 
 function reportLine({draft}, entry, kind, suggestion) {
@@ -63,7 +63,8 @@ export function reportEntry(context, entry, parent) {
     }
 
     const suggestion = canBeUnit(entry, parent) ? context.unitFinder.suggestName(entry.analyzedName) : null;
-    const isPricedDetail = entry.isNested && entry.points > 0 && entry.points <= MAX_ENHANCEMENT_POINTS;
+    const canBeDetail = entry.isNested || (entry.section === 'regiment' && !suggestion);
+    const isPricedDetail = canBeDetail && entry.points > 0 && entry.points <= MAX_ENHANCEMENT_POINTS;
     if (!isPricedDetail && (suggestion || isShapedLikeUnit(context, entry, parent))) {
         return reportLine(context, entry, 'unit', suggestion);
     }
