@@ -1,6 +1,7 @@
 import times from 'lodash/times.js';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
+import {useIsNarrowLayout} from 'app/hooks/useIsNarrowLayout';
 import {SPACING, useTheme} from 'app/theme';
 import {OutlinedEmblem} from '../heraldry/Emblem';
 import {Text} from '../Text';
@@ -59,9 +60,12 @@ function Ring({children}) {
  * @param {React.ReactNode} [props.children] Buttons.
  */
 export function EmptyState({title, message, icon, tone, artwork, children}) {
+    // With large text, the ring would push the buttons off the display.
+    const hasRing = !useIsNarrowLayout();
+
     return (
         <View style={styles.container}>
-            <Ring>{artwork ?? <OutlinedEmblem icon={icon} tone={tone} width={88} />}</Ring>
+            {hasRing && <Ring>{artwork ?? <OutlinedEmblem icon={icon} tone={tone} width={88} />}</Ring>}
             <Text variant="title" align="center" role="heading">
                 {title}
             </Text>

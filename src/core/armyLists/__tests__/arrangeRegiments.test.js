@@ -78,6 +78,30 @@ test('changes the general when the additional slot saves a drop', () => {
     expect([preview.general.name, preview.dropCount]).toEqual(['Beacon Marshal', 2]);
 });
 
+test.each([
+    [2000, 3],
+    [640, 4],
+])('with a limit of %i, the affordable arrangement has %i drops', (pointsLimit, expectedDropCount) => {
+    // Only the lampwright accepts the spears, and it can lead only when both ensigns do.
+    const rules = updateRules(WARDENS, ({army}) => {
+        findUnit(army, 'beacon-marshal').regimentOptions = {
+            allowedUnitIds: ['unit-tower-ensign', 'unit-lampwright'],
+            limits: [],
+        };
+        findUnit(army, 'lampwright').regimentOptions = {allowedUnitIds: ['unit-beacon-spears'], limits: []};
+        findUnit(army, 'tower-ensign').regimentOptions = {allowedUnitIds: [], limits: []};
+        army.countLimits.push({
+            unitIds: ['unit-tower-ensign'],
+            min: 2,
+            perUnitIds: ['unit-lampwright'],
+            leadersOnly: true,
+        });
+    });
+    const unassignedUnits = ['beacon-marshal', 'lampwright', 'tower-ensign', 'tower-ensign', ...repeatSpears(2)];
+
+    expect(arrangeDefinition({pointsLimit, unassignedUnits}, rules).preview.dropCount).toBe(expectedDropCount);
+});
+
 test('leaves a regiment free for a Regiment of Renown', () => {
     const {preview} = arrangeDefinition({
         unassignedUnits: times(5, () => 'lampwright'),

@@ -59,16 +59,19 @@ function getMaxImprovingAuxiliaryCount(leaderCount, best) {
 /** Tries each set of generals in turn. A later set wins only with a strictly better assignment. */
 function findBestAssignment(problems, generalSets, auxiliaryLimit) {
     let best = null;
+
+    function findImprovement({leaders, units, minAuxiliaryCount}, generals) {
+        const maxAuxiliaryCount = Math.min(auxiliaryLimit, getMaxImprovingAuxiliaryCount(leaders.length, best));
+        const canImprove = minAuxiliaryCount <= maxAuxiliaryCount && leaders.some((unit) => generals.includes(unit));
+        return canImprove ? assignMembers({leaders, units, generals}, maxAuxiliaryCount) : null;
+    }
+
     for (const generals of generalSets) {
-        for (const {leaders, units, minAuxiliaryCount} of problems) {
-            for (const general of leaders) {
-                const maxAuxiliaryCount = Math.min(auxiliaryLimit, getMaxImprovingAuxiliaryCount(leaders.length, best));
-                if (minAuxiliaryCount > maxAuxiliaryCount) {
-                    break;
-                }
-                if (generals.includes(general)) {
-                    best = assignMembers({leaders, units, general}, maxAuxiliaryCount) ?? best;
-                }
+        for (const problem of problems) {
+            // When making every candidate a general at once is no improvement, no single candidate is.
+            for (const general of findImprovement(problem, generals) ? generals : []) {
+                const assignment = findImprovement(problem, [general]);
+                best = assignment ? {...assignment, general} : best;
             }
         }
     }
@@ -86,10 +89,9 @@ function searchAssignments(resolvedList, knownUnits) {
 
     const isAffordable = (count) => calculateAuxiliarySurcharge(count, season) <= remainingPoints + auxiliarySurcharge;
     const affordableCount = range(searchUnits.length).findLast(isAffordable) ?? -1;
-    return (
-        findBestAssignment(problems, generalSets, affordableCount) ??
-        findBestAssignment(problems, generalSets, searchUnits.length)
-    );
+    const isSurchargeLimiting = affordableCount < searchUnits.length - 1;
+    const affordableAssignment = isSurchargeLimiting && findBestAssignment(problems, generalSets, affordableCount);
+    return affordableAssignment || findBestAssignment(problems, generalSets, searchUnits.length);
 }
 
 function createArrangement({regiments, auxiliaries, general}, resolvedList, environment) {

@@ -6,7 +6,6 @@ import {insertMember} from './insertMember.js';
 
 /**
  * @typedef {object} Assignment
- * @property {SearchUnit} general
  * @property {import('./insertMember.js').SearchRegiment[]} regiments
  * @property {SearchUnit[]} auxiliaries
  */
@@ -18,11 +17,11 @@ import {insertMember} from './insertMember.js';
  */
 
 /** Places as many units as the quotas and `decisions` allow. It ignores companions and overlapping limits. */
-function solveRelaxation({leaders, units, general}, decisions) {
+function solveRelaxation({leaders, units, generals}, decisions) {
     const regiments = leaders.map((leader) => ({
         leader,
         members: [],
-        quotas: [{units: leader.slotUsers, max: getSlotCount(leader === general)}, ...leader.quotas],
+        quotas: [{units: leader.slotUsers, max: getSlotCount(generals.includes(leader))}, ...leader.quotas],
     }));
     const canJoin = (unit, leader) =>
         unit.leaders.has(leader) &&
@@ -36,7 +35,7 @@ function solveRelaxation({leaders, units, general}, decisions) {
             auxiliaries.push(unit);
         }
     }
-    return auxiliaries.every(canBeAuxiliary) ? {general, regiments, auxiliaries} : null;
+    return auxiliaries.every(canBeAuxiliary) ? {regiments, auxiliaries} : null;
 }
 
 /** Returns decisions of which every legal assignment satisfies at least one, or null when the regiment is legal. */
@@ -63,7 +62,8 @@ function listBranches({leader, members}, units) {
 /**
  * Distributes units among fixed leaders with the fewest auxiliaries, by branch and bound over a relaxation.
  *
- * @param {{leaders: SearchUnit[], units: SearchUnit[], general: SearchUnit}} problem `units` excludes `leaders`.
+ * @param {{leaders: SearchUnit[], units: SearchUnit[], generals: SearchUnit[]}} problem `units` excludes `leaders`.
+ *     Each of `generals` has the general's additional slot.
  * @param {number} maxAuxiliaryCount
  * @param {Decision[]} [decisions]
  * @returns {Assignment | null} Null when every legal assignment has more than `maxAuxiliaryCount` auxiliaries.

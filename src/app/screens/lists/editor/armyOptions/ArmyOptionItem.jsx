@@ -63,7 +63,7 @@ function summarizeRules({name, rules}) {
     if (rules.length === 1 && rules[0].title === name) {
         return rules[0].timing ?? 'Passive';
     }
-    return rules.map(({title}) => title).join(', ');
+    return rules.map(({title}) => title.replace(/^Summon /, '')).join(', ');
 }
 
 /**

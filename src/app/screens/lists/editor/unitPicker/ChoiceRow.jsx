@@ -11,12 +11,22 @@ import {CardItem, IconButton, Row, StatusBadge, Text} from 'app/components';
  * @param {number} props.points
  * @param {number} props.excessPoints Positive when adding it exceeds the points limit.
  * @param {string | null | undefined} props.objection
+ * @param {boolean} [props.isDiscouraged] Dims the row when its section's heading states the objection.
  * @param {() => void} props.onOpen
  * @param {() => void} props.onAdd
  */
-export function ChoiceRow({name, detail, points, excessPoints, objection, onOpen, onAdd}) {
-    const isOverLimit = !objection && excessPoints > 0;
-    const textColor = objection ? 'textSecondary' : 'textPrimary';
+export function ChoiceRow({
+    name,
+    detail,
+    points,
+    excessPoints,
+    objection,
+    isDiscouraged = Boolean(objection),
+    onOpen,
+    onAdd,
+}) {
+    const isOverLimit = !isDiscouraged && excessPoints > 0;
+    const textColor = isDiscouraged ? 'textSecondary' : 'textPrimary';
     return (
         <CardItem
             title={name}
@@ -35,7 +45,7 @@ export function ChoiceRow({name, detail, points, excessPoints, objection, onOpen
             action={
                 <IconButton
                     icon={Plus}
-                    tone={objection || isOverLimit ? 'neutral' : 'accent'}
+                    tone={isDiscouraged || isOverLimit ? 'neutral' : 'accent'}
                     accessibilityLabel={`Add ${name}`}
                     onPress={onAdd}
                 />

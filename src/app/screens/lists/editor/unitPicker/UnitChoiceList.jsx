@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import isEqual from 'lodash/isEqual.js';
 import {memo} from 'react';
-import {SectionList, StyleSheet} from 'react-native';
+import {FlatList, StyleSheet} from 'react-native';
 import {classifyUnitChoice, formatNotableKeywords} from 'core/armyLists';
 import {formatCount, joinDetails, joinNames} from 'core/text';
 import {CardSlice, SCROLL_PROPS, SectionHeader, Span} from 'app/components';
@@ -27,29 +27,39 @@ const UnitChoiceRow = memo(function UnitChoiceRowContent({choice, onAdd, onOpenW
             }
             points={choice.points}
             excessPoints={choice.excessPoints}
-            objection={choice.objection}
+            objection={classifyUnitChoice(choice) === 'noSlot' ? null : choice.objection}
+            isDiscouraged={choice.objection !== null}
             onOpen={() => onOpenWarscroll(armyUnit.warscrollId, armyUnit.id)}
             onAdd={() => onAdd(choice)}
         />
     );
 }, isEqual);
 
-function createSections(choices, availableTitle) {
+/** Headings and units are rows of one list, so that a unit stays mounted when an add moves it to another section. */
+function createRows(choices, availableTitle) {
     const choicesByKey = groupBy(choices, classifyUnitChoice);
     return [
         {key: 'available', title: availableTitle, color: 'accent'},
         {key: 'overPoints', title: 'Over your points', color: 'danger'},
-        {key: 'noSlot', title: 'No slot left', color: 'warning'},
+        {key: 'noSlot', title: 'The regiment is full', color: 'warning'},
         {key: 'illegal', title: 'Would break a rule', color: 'warning'},
     ]
         .filter(({key}) => choicesByKey[key])
-        .map((section) => ({...section, data: choicesByKey[section.key]}));
+        .flatMap((heading) => [
+            heading,
+            ...choicesByKey[heading.key].map((choice, index, sectionChoices) => ({
+                key: choice.armyUnit.id,
+                choice,
+                isFirst: index === 0,
+                isLast: index === sectionChoices.length - 1,
+            })),
+        ]);
 }
 
 /**
  * An army's units: first those that fit, then the rest with the reason.
  *
- * @param {object} props Also accepts the props of `SectionList`.
+ * @param {object} props Also accepts the props of `FlatList`.
  * @param {import('core/armyLists/unitChoices').UnitChoice[]} props.choices
  * @param {string} props.availableTitle
  * @param {(choice: import('core/armyLists/unitChoices').UnitChoice) => void} props.onAdd
@@ -57,27 +67,25 @@ function createSections(choices, availableTitle) {
  * @param {() => void} [props.onExplain]
  */
 export function UnitChoiceList({choices, availableTitle, onAdd, onOpenWarscroll, onExplain, ...listProps}) {
+    function renderRow({item: {title, color, choice, isFirst, isLast}, index}) {
+        if (!choice) {
+            const actionLabel = index === 0 && onExplain ? 'Why these?' : undefined;
+            return <SectionHeader title={title} color={color} actionLabel={actionLabel} onAction={onExplain} />;
+        }
+        return (
+            <CardSlice isFirst={isFirst} isLast={isLast}>
+                <UnitChoiceRow choice={choice} onAdd={onAdd} onOpenWarscroll={onOpenWarscroll} />
+            </CardSlice>
+        );
+    }
+
     return (
-        <SectionList
+        <FlatList
             {...SCROLL_PROPS}
-            sections={createSections(choices, availableTitle)}
-            keyExtractor={({armyUnit}) => armyUnit.id}
-            stickySectionHeadersEnabled={false}
+            data={createRows(choices, availableTitle)}
+            renderItem={renderRow}
             windowSize={5}
             contentContainerStyle={styles.content}
-            renderSectionHeader={({section: {key, title, color}}) => (
-                <SectionHeader
-                    title={title}
-                    color={color}
-                    actionLabel={key === 'available' && onExplain ? 'Why these?' : undefined}
-                    onAction={onExplain}
-                />
-            )}
-            renderItem={({item, index, section}) => (
-                <CardSlice isFirst={index === 0} isLast={index === section.data.length - 1}>
-                    <UnitChoiceRow choice={item} onAdd={onAdd} onOpenWarscroll={onOpenWarscroll} />
-                </CardSlice>
-            )}
             {...listProps}
         />
     );
