@@ -1,6 +1,4 @@
-import {usePreventRemove} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
-import {ConfirmationSheet} from 'app/components';
+import {useCallback} from 'react';
 import {GameSelectionScreen} from 'app/screens/games/history/GameSelectionScreen';
 import {GamesScreen} from 'app/screens/games/history/GamesScreen';
 import {GameReportScreen} from 'app/screens/games/report/GameReportScreen';
@@ -9,39 +7,12 @@ import {NewGameScreen} from 'app/screens/games/setup/NewGameScreen';
 import {PastGameScreen} from 'app/screens/games/setup/PastGameScreen';
 import {GameTrackerScreen} from 'app/screens/games/tracker/GameTrackerScreen';
 import {openTab} from '../tabs';
-
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+import {TypedTextGuard} from '../TypedTextGuard';
 
 function useOpenGame(navigation) {
     return useCallback(
         ({id, status}) => navigation.navigate(status === 'inProgress' ? 'GameTracker' : 'GameReport', {gameId: id}),
         [navigation],
-    );
-}
-
-/** Asks before Close, Android Back or a swipe leaves a form with typed text. `children` receives that flag's setter. */
-function TypedTextGuard({navigation, children}) {
-    const [hasTypedText, setHasTypedText] = useState(false);
-    const [blockedAction, setBlockedAction] = useState(null);
-
-    usePreventRemove(hasTypedText, ({data: {action}}) =>
-        BACK_ACTION_TYPES.includes(action.type) ? setBlockedAction(action) : navigation.dispatch(action),
-    );
-
-    return (
-        <>
-            {children(setHasTypedText)}
-            {blockedAction && (
-                <ConfirmationSheet
-                    title="Discard this game?"
-                    message="What you’ve typed here hasn’t been saved."
-                    confirmLabel="Discard"
-                    cancelLabel="Keep editing"
-                    onConfirm={() => navigation.dispatch(blockedAction)}
-                    onClose={() => setBlockedAction(null)}
-                />
-            )}
-        </>
     );
 }
 
@@ -59,7 +30,7 @@ function GamesRoute({navigation}) {
 
 function NewGameRoute({route, navigation}) {
     return (
-        <TypedTextGuard navigation={navigation}>
+        <TypedTextGuard navigation={navigation} title="Discard this game?">
             {(setHasTypedText) => (
                 <NewGameScreen
                     listId={route.params?.listId}
@@ -79,7 +50,7 @@ function PastGameRoute({navigation}) {
     const returnToOpener = () => navigation.popTo(navigation.getState().routes.at(-2).name, undefined, {merge: true});
 
     return (
-        <TypedTextGuard navigation={navigation}>
+        <TypedTextGuard navigation={navigation} title="Discard this game?">
             {(setHasTypedText) => (
                 <PastGameScreen
                     onSaved={returnToOpener}
