@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
 import {Card, FigureRow, Touchable} from 'app/components';
 import {FormStrip} from 'app/components/statistics/FormStrip';
 import {calculateStatistics, formatMean} from 'core/statistics';
@@ -49,6 +49,8 @@ function Averages({scoring, onOpenGames}) {
 export function Overview({games, ...callbacks}) {
     const statistics = useMemo(() => calculateStatistics(games), [games]);
     const scoring = useScoringChoice(statistics.scoringGroups);
+    // The panels start below the fold, so they are left out of the first render.
+    const arePanelsMounted = useDeferredValue(true, false);
     const {total, recentGames} = statistics;
     const {onOpenGames} = callbacks;
     const recentGameIds = recentGames.map(({id}) => id);
@@ -61,7 +63,7 @@ export function Overview({games, ...callbacks}) {
             <BreakdownSection dimension="myFaction" statistics={statistics} {...callbacks} />
             <BreakdownSection dimension="opponentFaction" statistics={statistics} {...callbacks} />
             <Findings statistics={statistics} onOpenGames={onOpenGames} />
-            <DetailPanels statistics={statistics} scoring={scoring} {...callbacks} />
+            {arePanelsMounted && <DetailPanels statistics={statistics} scoring={scoring} {...callbacks} />}
         </>
     );
 }
