@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy.js';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import {useIsNarrowLayout} from 'app/hooks/useIsNarrowLayout';
 import {useRulesManifest} from 'app/hooks';
 import {Field} from '../fields/Field';
 import {Icon} from '../Icon';
@@ -10,6 +11,7 @@ import {FactionEmblem} from './Emblem';
 import {FactionSheet} from './FactionSheet';
 
 const COLUMN_COUNT = 4;
+const NARROW_COLUMN_COUNT = 3;
 
 function selectVisibleFactions(factions, {recentFactionIds, factionId, tileCount}) {
     if (factions.length <= tileCount) {
@@ -37,16 +39,18 @@ function selectVisibleFactions(factions, {recentFactionIds, factionId, tileCount
 export function FactionField({label, factionId, onSelect, recentFactionIds = [], rowCount = 1, error}) {
     const {factions} = useRulesManifest();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
+    const columnCount = useIsNarrowLayout() ? NARROW_COLUMN_COUNT : COLUMN_COUNT;
     const visibleFactions = selectVisibleFactions(factions, {
         recentFactionIds,
         factionId,
-        tileCount: rowCount * COLUMN_COUNT,
+        // A narrow layout offers no fewer factions, and completes its last row.
+        tileCount: Math.ceil((rowCount * COLUMN_COUNT) / columnCount) * columnCount,
     });
 
     return (
         <Field label={label} error={error}>
             <View role="radiogroup" aria-label={label}>
-                <TileGrid columnCount={COLUMN_COUNT}>
+                <TileGrid columnCount={columnCount}>
                     {visibleFactions.map((faction) => (
                         <Tile
                             key={faction.id}
