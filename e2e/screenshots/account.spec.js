@@ -90,7 +90,11 @@ test('more with an account', async ({page, context, launchApp}, {project}) => {
     await page.evaluate(() =>
         window.services.records.activeStore
             .getValue()
-            .saveRecord({id: crypto.randomUUID(), kind: 'collectionItem', body: {}}),
+            .saveRecord({
+                id: crypto.randomUUID(),
+                kind: 'collectionItem',
+                body: {name: 'Pactlord', stage: 'sprue', quantity: 1},
+            }),
     );
     await tapControl(page, 'Sign out');
     await captureScreen(page, 'sign-out');

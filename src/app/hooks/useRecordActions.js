@@ -7,6 +7,8 @@ import {useServices} from './useServices';
  * @typedef {object} RecordActions No action throws or needs to be awaited: a failure is shown to the player.
  * @property {(kind: import('core/sync/records').RecordKind, body: object) => string} createRecord Returns the new id.
  * @property {(id: string, updateBody: (body: any) => object) => void} editRecord `updateBody` receives the latest body.
+ * @property {(kind: import('core/sync/records').RecordKind, ids: string[], updateBodies: (bodies: any[]) => any[]) => void} editRecords
+ *     Changes several records in one transaction. A null body is an absent or deleted record.
  * @property {(id: string) => void} deleteRecord
  */
 
@@ -33,6 +35,9 @@ export function useRecordActions() {
             },
             editRecord(id, updateBody) {
                 store.editRecord(id, updateBody).catch(reportFailure);
+            },
+            editRecords(kind, ids, updateBodies) {
+                store.editRecords(kind, ids, updateBodies).catch(reportFailure);
             },
             deleteRecord(id) {
                 store.deleteRecord(id).catch(reportFailure);

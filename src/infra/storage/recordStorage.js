@@ -14,6 +14,17 @@ export function getNamespacePrefix(namespace) {
 }
 
 /**
+ * Returns the namespaces that have a stored key.
+ *
+ * @param {import('core/ports/storage').KeyValueStorage} storage
+ * @returns {Promise<string[]>}
+ */
+export async function listNamespaces(storage) {
+    const keys = await listKeys(storage, NAMESPACES_PREFIX);
+    return [...new Set(keys.map((key) => key.split('/')[1]))];
+}
+
+/**
  * Removes every key of every namespace. Cursors go first, so an interruption leaves none ahead of its records.
  *
  * @param {import('core/ports/storage').KeyValueStorage} storage

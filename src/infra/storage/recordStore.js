@@ -1,6 +1,7 @@
 import chunk from 'lodash/chunk.js';
 import difference from 'lodash/difference.js';
 import noop from 'lodash/noop.js';
+import once from 'lodash/once.js';
 import union from 'lodash/union.js';
 import zip from 'lodash/zip.js';
 import {createRecord, editRecord} from 'core/sync';
@@ -80,8 +81,8 @@ export function createRecordStore({storage, namespace, summarizer, environment})
 
     function updateRecords(ids, transformRecord) {
         return enqueueTask(async () => {
-            const records = (await readRecords(ids)).flatMap((record, index) => {
-                const nextRecord = transformRecord(record, index);
+            const records = (await readRecords(ids)).flatMap((record, index, currentRecords) => {
+                const nextRecord = transformRecord(record, index, currentRecords);
                 return nextRecord === record ? [] : [nextRecord];
             });
             if (records.length > 0) {
@@ -148,9 +149,22 @@ export function createRecordStore({storage, namespace, summarizer, environment})
         }
     }
 
+    function replaceBody(record, {id, kind, body}) {
+        return record ? editRecord(record, body, environment) : createRecord({id, kind, body}, environment);
+    }
+
     function editBody(record, updateBody) {
         const body = record?.body && updateBody(record.body);
         return body === record?.body ? record : editRecord(record, body, environment);
+    }
+
+    function editRecords(kind, ids, updateBodies) {
+        const getBody = (record) => record?.body ?? null;
+        const getNextBodies = once((records) => updateBodies(records.map(getBody)));
+        return updateRecords(ids, (record, index, records) => {
+            const body = getNextBodies(records)[index];
+            return body === getBody(record) ? record : replaceBody(record, {id: ids[index], kind, body});
+        });
     }
 
     return {
@@ -176,16 +190,15 @@ export function createRecordStore({storage, namespace, summarizer, environment})
         /**
          * Replaces records in one transaction. `transformRecord` returns its argument to leave a record unchanged.
          *
-         * @type {(ids: string[], transformRecord: (record: LocalRecord | null, index: number) => LocalRecord | null) => Promise<void>}
+         * @type {(ids: string[], transformRecord: (record: LocalRecord | null, index: number, records: Array<LocalRecord | null>) => LocalRecord | null) => Promise<void>}
          */
         updateRecords,
         /** Creates the record, or restores it when it was deleted. */
-        saveRecord: ({id, kind, body}) =>
-            updateRecords([id], (record) =>
-                record ? editRecord(record, body, environment) : createRecord({id, kind, body}, environment),
-            ),
+        saveRecord: (content) => updateRecords([content.id], (record) => replaceBody(record, content)),
         /** Does nothing when the record is deleted, or when `updateBody` returns its argument. */
         editRecord: (id, updateBody) => updateRecords([id], (record) => editBody(record, updateBody)),
+        /** Creates, edits and deletes records in one transaction. An absent or deleted record has a null body. */
+        editRecords,
         /** Replaces the record with a tombstone. */
         deleteRecord: (id) => updateRecords([id], (record) => editBody(record, () => null)),
         /** Erases records from the device, leaving no tombstone. */

@@ -1,4 +1,5 @@
 import {LIST_SUMMARY_FORMAT, summarizeList} from 'core/armyLists';
+import {summarizeItem} from 'core/collection';
 import {GAME_SUMMARY_FORMAT, summarizeGame} from 'core/games';
 
 /**
@@ -34,7 +35,7 @@ export function createRecordSummarizer(rules) {
             case 'game':
                 return summarizeGame(body);
             case 'collectionItem':
-                return body;
+                return summarizeItem(body);
             default:
                 return {};
         }

@@ -4,7 +4,7 @@ import {createFakeStorage} from 'dev/storage.fake';
 import {createRecordStore} from '../recordStore';
 import {createRecordSummarizer} from '../recordSummarizer';
 
-const ITEM = {id: 'item-1', kind: 'collectionItem', body: {quantity: 0}};
+const ITEM = {id: 'item-1', kind: 'collectionItem', body: {name: 'Pactlord', stage: 'sprue', quantity: 0}};
 const RECORD_KEY = 'accounts/user-1/records/item-1';
 const SUMMARY_KEY = 'accounts/user-1/summaries/item-1';
 
@@ -49,7 +49,7 @@ test('50 edits that are not awaited are all stored', async () => {
 
     await Promise.all(times(50, () => store.editRecord(ITEM.id, addModel)));
 
-    expect(await readStoredBody()).toEqual({quantity: 50});
+    expect(await readStoredBody()).toEqual({...ITEM.body, quantity: 50});
 });
 
 test('a record and its summary are written in one transaction', async () => {
@@ -117,7 +117,7 @@ describe('after a failed write', () => {
 
         await store.editRecord(ITEM.id, addModel);
 
-        expect(await readStoredBody()).toEqual({quantity: 2});
+        expect(await readStoredBody()).toEqual({...ITEM.body, quantity: 2});
     });
 
     test('a retry stores the edit', async () => {
@@ -126,7 +126,7 @@ describe('after a failed write', () => {
 
         await store.retryUnsavedRecords();
 
-        expect(await readStoredBody()).toEqual({quantity: 1});
+        expect(await readStoredBody()).toEqual({...ITEM.body, quantity: 1});
     });
 });
 
@@ -155,4 +155,23 @@ describe.each([
 
         expect(await storage.getItem(UNREADABLE_KEY)).toBe(text);
     });
+});
+
+test('editRecords writes an edited and a new record in one transaction', async () => {
+    const store = await openStoreWithItem();
+    const setMany = jest.spyOn(storage, 'setMany');
+
+    await store.editRecords(ITEM.kind, [ITEM.id, 'item-2'], ([item]) => [addModel(item), item]);
+
+    expect(setMany).toHaveBeenCalledTimes(1);
+    const records = await (await openStore()).readRecords([ITEM.id, 'item-2']);
+    expect(records.map(({body}) => body.quantity)).toEqual([1, 0]);
+});
+
+test('editRecords creates no record for a null body', async () => {
+    const store = await openStoreWithItem();
+
+    await store.editRecords(ITEM.kind, [ITEM.id, 'item-2'], ([item]) => [addModel(item), null]);
+
+    expect([...store.summariesById.getValue().keys()]).toEqual([ITEM.id]);
 });
