@@ -7,8 +7,10 @@ import {openWebSocket} from 'infra/api/openWebSocket';
 import {createAsyncKeyValueStorage} from 'infra/storage/asyncKeyValueStorage';
 import {systemEnvironment} from 'infra/support/systemEnvironment';
 import {createFakeBilling} from '../billing.fake';
+import {createFakePhotoFiles, createFakePhotoPicker} from '../photos.fake';
 import {createFakeTokenStorage} from '../tokenStorage.fake';
 import {createBrowserDevice} from './browserDevice';
+import {choosePhoto} from './browserPhotos';
 
 const parameters = new URLSearchParams(location.search);
 const fakesStorage = createAsyncStorage('warhost-fakes');
@@ -19,6 +21,8 @@ const services = createServices({
     billing: createFakeBilling(fakesStorage),
     environment: systemEnvironment,
     openWebSocket,
+    photoFiles: createFakePhotoFiles(fakesStorage, fetch),
+    photoPicker: createFakePhotoPicker(choosePhoto),
     storage: createAsyncKeyValueStorage(),
     tokenStorage: createFakeTokenStorage(fakesStorage),
 });

@@ -3,6 +3,7 @@ import {createApiClient} from 'infra/api/apiClient';
 import {systemEnvironment} from 'infra/support/systemEnvironment';
 import {createFakeBilling} from '../billing.fake';
 import {createFakeDevice} from '../device.fake';
+import {createFakePhotoFiles, createFakePhotoPicker} from '../photos.fake';
 import {createFakeStorage} from '../storage.fake';
 import {createFakeTokenStorage} from '../tokenStorage.fake';
 
@@ -26,6 +27,8 @@ export function createTestPorts(adapter = rejectRequest) {
         billing: createFakeBilling(createFakeStorage()),
         environment: systemEnvironment,
         openWebSocket: () => ({close() {}}),
+        photoFiles: createFakePhotoFiles(createFakeStorage()),
+        photoPicker: createFakePhotoPicker(),
         storage: createFakeStorage(),
         tokenStorage: createFakeTokenStorage(createFakeStorage()),
     };
