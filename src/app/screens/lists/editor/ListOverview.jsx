@@ -2,6 +2,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import {listHints} from 'core/armyLists';
 import {Card, CardItem, FigureRow, Section} from 'app/components';
+import {CoverageItem} from 'app/components/collection/CoverageItem';
 
 /**
  * A list's drops, units, models and total health.
@@ -44,6 +45,7 @@ export function ListOverview({resolvedList, editor}) {
                         onPress={() => editor.runAction(fix)}
                     />
                 ))}
+                <CoverageItem resolvedList={resolvedList} />
                 <CardItem
                     icon={NotebookPen}
                     title="Notes"

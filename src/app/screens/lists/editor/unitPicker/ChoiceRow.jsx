@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import {StyleSheet, View} from 'react-native';
 import {CardItem, IconButton, Row, StatusBadge, Text} from 'app/components';
+import {CaptionWithOwnedCount} from 'app/components/collection/CaptionWithOwnedCount';
 
 /**
  * Something that a list can add. The row opens its rules and the key adds it.
@@ -8,6 +9,7 @@ import {CardItem, IconButton, Row, StatusBadge, Text} from 'app/components';
  * @param {object} props
  * @param {string} props.name
  * @param {React.ReactNode} props.detail
+ * @param {number} [props.ownedCount] Its models in the collection.
  * @param {number} props.points
  * @param {number} props.excessPoints Positive when adding it exceeds the points limit.
  * @param {string | null | undefined} props.objection
@@ -18,6 +20,7 @@ import {CardItem, IconButton, Row, StatusBadge, Text} from 'app/components';
 export function ChoiceRow({
     name,
     detail,
+    ownedCount = 0,
     points,
     excessPoints,
     objection,
@@ -31,7 +34,6 @@ export function ChoiceRow({
         <CardItem
             title={name}
             titleColor={textColor}
-            detail={detail}
             accessibilityHint="Opens its rules"
             onPress={onOpen}
             trailing={
@@ -50,6 +52,7 @@ export function ChoiceRow({
                     onPress={onAdd}
                 />
             }>
+            <CaptionWithOwnedCount ownedCount={ownedCount}>{detail}</CaptionWithOwnedCount>
             {objection ? (
                 <Text variant="caption" color="warning">
                     {objection}

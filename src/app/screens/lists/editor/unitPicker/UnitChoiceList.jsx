@@ -25,6 +25,7 @@ const UnitChoiceRow = memo(function UnitChoiceRowContent({choice, onAdd, onOpenW
                     {copyCount > 0 && <Span color="accent">{` · ${copyCount}\u00A0in\u00A0list`}</Span>}
                 </>
             }
+            ownedCount={choice.ownedCount}
             points={choice.points}
             excessPoints={choice.excessPoints}
             objection={classifyUnitChoice(choice) === 'noSlot' ? null : choice.objection}
@@ -60,7 +61,7 @@ function createRows(choices, availableTitle) {
  * An army's units: first those that fit, then the rest with the reason.
  *
  * @param {object} props Also accepts the props of `FlatList`.
- * @param {import('core/armyLists/unitChoices').UnitChoice[]} props.choices
+ * @param {import('./UnitFilters').UnitChoice[]} props.choices
  * @param {string} props.availableTitle
  * @param {(choice: import('core/armyLists/unitChoices').UnitChoice) => void} props.onAdd
  * @param {(warscrollId: string, armyUnitId: string) => void} props.onOpenWarscroll

@@ -2,11 +2,11 @@ import {hasKeyword} from 'core/rules';
 import {createTextFilter} from 'core/text';
 import {ChipRow, FilterChip, SearchField} from 'app/components';
 
-/** @typedef {import('core/armyLists/unitChoices').UnitChoice} UnitChoice */
-/** @typedef {{query: string, keyword: string | null}} UnitFilter */
+/** @typedef {import('core/armyLists/unitChoices').UnitChoice & {ownedCount: number}} UnitChoice */
+/** @typedef {{query: string, keyword: string | null, isOwnedOnly: boolean}} UnitFilter */
 
 /** @type {UnitFilter} */
-export const EMPTY_FILTER = {query: '', keyword: null};
+export const EMPTY_FILTER = {query: '', keyword: null, isOwnedOnly: false};
 
 const KEYWORD_CHIPS = [
     {keyword: 'HERO', label: 'Heroes'},
@@ -26,17 +26,18 @@ const KEYWORD_CHIPS = [
  * @param {UnitFilter} filter
  * @returns {UnitChoice[]}
  */
-export function filterUnitChoices(choices, {query, keyword}) {
+export function filterUnitChoices(choices, {query, keyword, isOwnedOnly}) {
     const matchesQuery = createTextFilter(query);
     return choices.filter(
         (choice) =>
+            (!isOwnedOnly || choice.ownedCount > 0) &&
             (!keyword || hasKeyword(choice, keyword)) &&
             matchesQuery([choice.armyUnit.name, ...choice.keywords].join(' ')),
     );
 }
 
 /**
- * The picker's search field, and a chip for each keyword that narrows `choices`.
+ * The picker's search field, a chip for owned units, and one for each keyword that narrows `choices`.
  *
  * @param {{choices: UnitChoice[], filter: UnitFilter, onChange: (filter: UnitFilter) => void}} props
  */
@@ -53,7 +54,19 @@ export function UnitFilters({choices, filter, onChange}) {
                 onChangeText={(query) => onChange({...filter, query})}
             />
             <ChipRow isScrollable>
-                {[{keyword: null, label: 'All'}, ...chips].map(({keyword, label}) => (
+                <FilterChip
+                    label="All"
+                    isSelected={!filter.keyword && !filter.isOwnedOnly}
+                    onPress={() => onChange({...EMPTY_FILTER, query: filter.query})}
+                />
+                {choices.some(({ownedCount}) => ownedCount > 0) && (
+                    <FilterChip
+                        label="Owned"
+                        isSelected={filter.isOwnedOnly}
+                        onPress={() => onChange({...filter, isOwnedOnly: !filter.isOwnedOnly})}
+                    />
+                )}
+                {chips.map(({keyword, label}) => (
                     <FilterChip
                         key={label}
                         label={label}

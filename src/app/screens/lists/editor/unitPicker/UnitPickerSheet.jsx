@@ -13,6 +13,7 @@ import {joinDetails} from 'core/text';
 import {BottomSheet, Button, Notice, Text} from 'app/components';
 import {useRefusalToast} from 'app/components/lists/useRefusalToast';
 import {useHaptics, useServices} from 'app/hooks';
+import {useOwnershipLookup} from 'app/hooks/useCollection';
 import {SPACING} from 'app/theme';
 import {NameSuggestion} from '../../NameSuggestion';
 import {RemainingPoints} from './ChoiceRow';
@@ -98,10 +99,13 @@ export function UnitPickerSheet({resolvedList, editor, placement: initialPlaceme
     const isAddingMembers = placement.role === 'member';
     const isSingleAdd = Boolean(armyUnitIds || (regiment && !isAddingMembers));
     const {title, subtitle, availableTitle} = getTexts(placement, regiment, resolvedList);
+    const getOwnership = useOwnershipLookup(factionRules);
     const choices = useMemo(
         () =>
-            listUnitChoices(resolvedList, placement).filter(({armyUnit}) => armyUnitIds?.includes(armyUnit.id) ?? true),
-        [resolvedList, placement, armyUnitIds],
+            listUnitChoices(resolvedList, placement)
+                .filter(({armyUnit}) => armyUnitIds?.includes(armyUnit.id) ?? true)
+                .map((choice) => ({...choice, ownedCount: getOwnership(choice.armyUnit).ownedCount})),
+        [resolvedList, placement, armyUnitIds, getOwnership],
     );
 
     const addChoice = useCallback(
@@ -172,7 +176,9 @@ export function UnitPickerSheet({resolvedList, editor, placement: initialPlaceme
                 ListEmptyComponent={
                     <View style={styles.empty}>
                         <Text color="textSecondary" align="center">
-                            No unit here matches “{filter.query.trim()}”.
+                            {filter.isOwnedOnly
+                                ? 'You don’t own a unit like that.'
+                                : `No unit here matches “${filter.query.trim()}”.`}
                         </Text>
                         <NameSuggestion
                             query={filter.query}
