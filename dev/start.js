@@ -7,7 +7,9 @@ import {
     ensureDevDatabase,
     waitUntilHealthy,
 } from './devServer.js';
+import {DEV_LOGINS} from './logins.js';
 import {startMailCatcher} from './mailCatcher.js';
+import {seedAccounts} from './seed/seedAccounts.js';
 
 const API_URL = 'http://localhost:8080';
 const PREVIEW_URL = 'http://localhost:5173';
@@ -22,13 +24,29 @@ function printMessage({recipient, subject, link}) {
     }
 }
 
-function printAddresses() {
+/** Resolves with the text to print. A failure, such as a changed password, does not stop the servers. */
+async function prepareLogins() {
+    try {
+        await seedAccounts(API_URL, DEV_LOGINS);
+    } catch (error) {
+        return `  Seeding the accounts of dev/logins.js failed: ${error.response?.data.message ?? error.message}`;
+    }
+    const {free, premium} = DEV_LOGINS;
+    return [
+        `  Free login     ${free.email}, password ${free.password}`,
+        `  Premium login  ${premium.email}, password ${premium.password}`,
+    ].join('\n');
+}
+
+function printSummary(loginsText) {
     console.log(`
 Warhost is running. Mailed links are printed here.
 
   Preview  ${PREVIEW_URL}
   API      ${API_URL}
   Metro    ${METRO_URL}
+
+${loginsText}
 `);
 }
 
@@ -51,7 +69,7 @@ const {result} = concurrently(
     ],
     {cwd: PROJECT_DIRECTORY, killOthersOn: ['success', 'failure'], prefixColors: ['auto']},
 );
-waitUntilHealthy(API_URL).then(printAddresses);
+waitUntilHealthy(API_URL).then(prepareLogins).then(printSummary);
 result.then(
     () => process.exit(0),
     () => process.exit(1),
