@@ -27,3 +27,7 @@ pub use config::Config;
 pub use router::{build_openapi, build_router};
 pub use server::{listen_for_termination, serve};
 pub use state::{AppState, Services};
+
+/// glibc's allocator retains the 19 MiB blocks of password hashing, which adds up to over 1 GB.
+#[global_allocator]
+static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
