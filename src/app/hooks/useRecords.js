@@ -1,6 +1,6 @@
 import {skipToken, useQuery, useQueryClient} from '@tanstack/react-query';
 import noop from 'lodash/noop.js';
-import {useEffect, useMemo, useSyncExternalStore} from 'react';
+import {useEffect, useMemo, useRef, useSyncExternalStore} from 'react';
 import {useObservable} from './useObservable';
 import {useIsScreenFocused} from './useScreenFocus';
 import {useServices} from './useServices';
@@ -11,6 +11,24 @@ function skipSubscription() {
 
 function compareByRecency(first, second) {
     return Number(first.updatedAt < second.updatedAt) - Number(first.updatedAt > second.updatedAt);
+}
+
+function filterSummaries(summariesById, kind) {
+    return [...summariesById.values()].filter(
+        (summary) => summary.kind === kind && !summary.deleted && !summary.isUnreadable,
+    );
+}
+
+/** Returns the previous array for as long as `array` has the same elements. */
+function useStableArray(array) {
+    const previous = useRef(array);
+    if (
+        array.length !== previous.current.length ||
+        array.some((element, index) => element !== previous.current[index])
+    ) {
+        previous.current = array;
+    }
+    return previous.current;
 }
 
 /**
@@ -62,13 +80,15 @@ function useSummariesById() {
 
 /**
  * Returns the summaries of one kind, most recently edited first, conflict copies included.
+ * A change to a record of another kind leaves the array as it is.
  *
  * @param {import('core/sync/records').RecordKind} kind
  * @returns {import('infra/storage/recordSummarizer').RecordSummary[]}
  */
 export function useSummaries(kind) {
     const summariesById = useSummariesById();
-    return useMemo(() => selectSummaries(summariesById, kind), [summariesById, kind]);
+    const summaries = useStableArray(useMemo(() => filterSummaries(summariesById, kind), [summariesById, kind]));
+    return useMemo(() => [...summaries].sort(compareByRecency), [summaries]);
 }
 
 /**
@@ -79,9 +99,7 @@ export function useSummaries(kind) {
  * @returns {import('infra/storage/recordSummarizer').RecordSummary[]}
  */
 export function selectSummaries(summariesById, kind) {
-    return [...summariesById.values()]
-        .filter((summary) => summary.kind === kind && !summary.deleted && !summary.isUnreadable)
-        .sort(compareByRecency);
+    return filterSummaries(summariesById, kind).sort(compareByRecency);
 }
 
 /**

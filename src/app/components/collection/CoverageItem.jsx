@@ -1,11 +1,11 @@
 import Paintbrush from 'lucide-react-native/icons/paintbrush';
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {calculateListCoverage, createOwnershipLookup} from 'core/collection';
+import {calculateListCoverage} from 'core/collection';
 import {joinDetails} from 'core/text';
 import {CardItem, StackedBar} from 'app/components';
 import {PremiumBadge} from 'app/components/premium/PremiumBadge';
-import {useCollectionItems} from 'app/hooks/useCollection';
+import {useCollectionItems, useOwnershipLookup} from 'app/hooks/useCollection';
 import {useRequirePremium} from 'app/hooks/usePremium';
 import {CoverageSheet} from './CoverageSheet';
 
@@ -25,10 +25,8 @@ export function CoverageItem({resolvedList}) {
     const items = useCollectionItems();
     const requirePremium = useRequirePremium();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
-    const coverage = useMemo(
-        () => calculateListCoverage(resolvedList, createOwnershipLookup(items, resolvedList.factionRules)),
-        [resolvedList, items],
-    );
+    const getOwnership = useOwnershipLookup(resolvedList.factionRules);
+    const coverage = calculateListCoverage(resolvedList, getOwnership);
     const openSheet = () => setIsSheetOpen(true);
 
     return (

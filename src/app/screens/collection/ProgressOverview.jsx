@@ -7,20 +7,20 @@ import {SPACING} from 'app/theme';
 import {STAGE_APPEARANCES} from './stageAppearances';
 import {StageRing} from './StageRing';
 
-function LegendRow({stage, modelCount}) {
+function LegendRow({stage, modelCount, isNarrow}) {
     const {label, color} = STAGE_APPEARANCES[stage];
     const isBattleReady = stage === 'battleReady';
     return (
         <Row accessible aria-label={`${label}: ${formatCount(modelCount, 'miniature')}`}>
             <Diamond size={12} color={color} />
             <Text
-                variant={isBattleReady ? 'label' : 'caption'}
+                variant={isBattleReady && !isNarrow ? 'label' : 'caption'}
                 color={isBattleReady ? 'accent' : 'textSecondary'}
                 numberOfLines={1}
                 style={styles.stageName}>
                 {label}
             </Text>
-            <Text variant="number">{modelCount}</Text>
+            <Text variant={isNarrow ? 'label' : 'number'}>{modelCount}</Text>
         </Row>
     );
 }
@@ -52,7 +52,7 @@ export function ProgressOverview({progress}) {
             </StageRing>
             <View style={[styles.legend, isNarrow && styles.narrowLegend]}>
                 {STAGES.map((stage) => (
-                    <LegendRow key={stage} stage={stage} modelCount={modelCountsByStage[stage]} />
+                    <LegendRow key={stage} isNarrow={isNarrow} stage={stage} modelCount={modelCountsByStage[stage]} />
                 ))}
             </View>
         </Row>
@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     centre: {alignItems: 'center', marginTop: -10},
     centreLabel: {marginTop: -2},
     legend: {flex: 1, gap: 7},
-    narrowLegend: {gap: 0},
+    narrowLegend: {gap: 2},
     stageName: {flex: 1},
 });

@@ -66,7 +66,7 @@ export function MovedCountField({draft: {stage, quantity}, previousStage, movedC
             />
             <Text variant="caption" color="textSecondary" align="center" style={styles.hint}>
                 {remainingCount > 0
-                    ? `${formatCount(remainingCount, 'miniature')} will stay at ${previousLabel}, as a new entry.`
+                    ? `${formatCount(remainingCount, 'miniature')} will stay at ${previousLabel}.`
                     : 'Move fewer to split this entry.'}
             </Text>
         </Card>
