@@ -17,6 +17,10 @@ const METRO_URL = 'http://localhost:8081';
 const SMTP_PORT = 2525;
 
 function printMessage({recipient, subject, link}) {
+    // Opening a seeded account's confirmation link while signed out would clear its password.
+    if (subject.startsWith('Confirm') && Object.values(DEV_LOGINS).some(({email}) => email === recipient)) {
+        return;
+    }
     console.log(`\n[mail] To ${recipient}: ${subject}\n[mail] In a browser: ${link}`);
     const {pathname, hash} = new URL(link);
     if (pathname === '/auth/link') {
