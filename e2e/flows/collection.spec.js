@@ -61,5 +61,5 @@ test('seeding twice gives the premium login one set of records', async ({page, l
     await expect(findText(page, 'Ninth Tower Garrison')).toBeVisible();
     await openCollection(page);
 
-    await expect(page.getByRole('button', {name: /^Advance Marchland Arbalests/})).toHaveCount(1);
+    await expect(page.getByRole('button', {name: /^Marchland Arbalests, /})).toHaveCount(1);
 });

@@ -83,6 +83,12 @@ export function CollectionScreen({items, onBack, onRenew}) {
     const isOpenItemEditable = isPremium && !openItem?.conflictOf;
     const closeItem = () => setOpenItemId(null);
 
+    function startAdding() {
+        // A filter could hide the new items.
+        setFilter(null);
+        setIsAdding(true);
+    }
+
     return (
         <Screen>
             <ScreenHeader
@@ -115,14 +121,14 @@ export function CollectionScreen({items, onBack, onRenew}) {
                     />
                     <ScreenFooter>
                         {isPremium ? (
-                            <Button label="Add miniatures" icon={Plus} flex={1} onPress={() => setIsAdding(true)} />
+                            <Button label="Add miniatures" icon={Plus} flex={1} onPress={startAdding} />
                         ) : (
                             <Button label="Renew Premium to edit" icon={Crown} flex={1} onPress={onRenew} />
                         )}
                     </ScreenFooter>
                 </>
             ) : (
-                <EmptyCollection onAdd={() => setIsAdding(true)} />
+                <EmptyCollection onAdd={startAdding} />
             )}
             {isAdding && isPremium && (
                 <AddMiniaturesSheet
