@@ -1,12 +1,17 @@
+export {getCommandCost, getUsePeriod, setAbilityUsed} from './abilityUses.js';
+export * from './checklist.js';
 export {proposeScoring, sumScoringLines} from './conditions.js';
 export * from './descriptions.js';
 export {recordAction, undoLastAction} from './events.js';
 export * from './history.js';
 export {CONTROL_LABELS, getObjectiveControl, listObjectives, toggleObjective} from './objectives.js';
+export * from './phases.js';
 export * from './points.js';
 export {calculateReachableScore} from './reachableScore.js';
+export * from './reminders.js';
 export * from './resources.js';
 export * from './result.js';
+export * from './roster.js';
 export * from './setup.js';
 export * from './sideLists.js';
 export * from './sides.js';

@@ -1,4 +1,4 @@
-import {resolveList} from '../armyLists/index.js';
+import {applyListEdit, createList, resolveList} from '../armyLists/index.js';
 import {createGameSetup, editGameSetup, findListCards, getSideSetup, setCards, updateArmy} from './setup.js';
 
 /** @typedef {import('./setup.js').GameSetup} GameSetup */
@@ -78,4 +78,29 @@ export function setSideList(setup, side, {list, factionRules, listId = null}) {
  */
 export function setOpponentList(game, list, factionRules) {
     return editGameSetup(game, (setup) => setSideList(setup, 'opponent', {list, factionRules}));
+}
+
+/**
+ * Edits the units in a game's copy of a side's list, starting an empty list when it has none. Drops and command point
+ * bonuses stay as they are, because picked units do not tell how an army was built.
+ *
+ * @param {GameSetup} setup
+ * @param {Side} side
+ * @param {FactionRules} factionRules The rules of the side's faction.
+ * @param {(list: ArmyList) => ArmyList} editList
+ * @returns {GameSetup}
+ */
+export function editSideUnits(setup, side, factionRules, editList) {
+    const list = getSideSetup(setup, side).list ?? createList(factionRules, {seasonId: setup.season?.id});
+    return {...setup, [side === 'me' ? 'myList' : 'opponentList']: applyListEdit(list, factionRules, editList)};
+}
+
+/**
+ * Returns whether a list holds only picked units, which have no regiments.
+ *
+ * @param {ArmyList} list
+ * @returns {boolean}
+ */
+export function hasOnlyPickedUnits(list) {
+    return list.regimentsOfRenown.length === 0 && list.units.every(({role}) => role === 'unassigned');
 }

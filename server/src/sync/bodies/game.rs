@@ -149,6 +149,24 @@ struct GameEvent {
     /// Present in `objectiveHeld`.
     #[serde(skip_serializing_if = "Option::is_none")]
     control: Option<ObjectiveControl>,
+    /// Present in `abilityUsed`: whose turn it was.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    turn_side: Option<GameSide>,
+    /// Present in `abilityUsed`.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    phase: Option<GamePhase>,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub enum GamePhase {
+    Start,
+    Hero,
+    Movement,
+    Shooting,
+    Charge,
+    Combat,
+    End,
 }
 
 #[derive(Serialize, ToSchema)]
