@@ -2,6 +2,7 @@ import {useCallback, useEffect, useState} from 'react';
 import {createSetup, DEFAULT_SETUP} from 'core/damage';
 import {usePreference} from 'app/hooks';
 import {CalculatorScreen} from 'app/screens/calculator/CalculatorScreen';
+import {GameMatchupsScreen} from 'app/screens/calculator/matchups/GameMatchupsScreen';
 import {ListMatchupsScreen} from 'app/screens/calculator/matchups/ListMatchupsScreen';
 import {HOME_TAB, openTab} from '../tabs';
 
@@ -23,6 +24,9 @@ function DamageOddsRoute({route, navigation}) {
 
 function MatchupsRoute({route, navigation}) {
     const openOdds = useCallback((request) => navigation.navigate('DamageOdds', request), [navigation]);
+    if (route.params?.gameId) {
+        return <GameMatchupsScreen gameId={route.params.gameId} onOpenOdds={openOdds} onBack={navigation.goBack} />;
+    }
     return (
         <ListMatchupsScreen
             listId={route.params?.listId}

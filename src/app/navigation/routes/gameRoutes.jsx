@@ -64,6 +64,11 @@ function PastGameRoute({navigation}) {
 
 function GameTrackerRoute({route, navigation}) {
     const {gameId} = route.params;
+    const openWarscroll = useCallback(
+        ({factionId, warscroll, armyId, armyUnitId}) =>
+            navigation.navigate('Warscroll', {factionId, warscrollId: warscroll.id, armyId, armyUnitId}),
+        [navigation],
+    );
 
     return (
         <GameTrackerScreen
@@ -71,6 +76,10 @@ function GameTrackerRoute({route, navigation}) {
             onBack={navigation.goBack}
             onEndGame={() => navigation.navigate('GameReport', {gameId})}
             onEditSetup={() => navigation.navigate('GameSetup', {gameId})}
+            onImportList={() => navigation.navigate('ImportList', {gameId})}
+            onOpenWarscroll={openWarscroll}
+            onOpenOdds={(request) => navigation.navigate('DamageOdds', request)}
+            onOpenMatchups={() => navigation.navigate('Matchups', {gameId})}
         />
     );
 }

@@ -1,25 +1,35 @@
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
-import ScrollText from 'lucide-react-native/icons/scroll-text';
-import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';
-import {ActionSheet, FactionEmblem, SelectField} from 'app/components';
+import {Button, FactionEmblem, SelectField} from 'app/components';
 import {ListPickerSheet} from 'app/components/lists/ListPickerSheet';
-import {PremiumBadge} from 'app/components/premium/PremiumBadge';
 import {useFaction} from 'app/hooks';
-import {removeSideList} from 'core/games';
+import {hasOnlyPickedUnits, removeSideList} from 'core/games';
+import {formatCount} from 'core/text';
+import {ArmyChoiceSheet} from '../ArmyChoiceSheet';
+import {UnitPickerSheet} from '../unitPicker/UnitPickerSheet';
 import {useListChoice} from './useListChoice';
 
+function formatUnitCount(list) {
+    return formatCount(list.units.length, 'unit');
+}
+
 /**
- * The player's optional list.
+ * The player's optional list: a saved one, or picked units.
  *
  * @param {import('./GameSetupForm').SetupProps} props
  */
 export function MyListField({setup, onChange}) {
-    const [isOpen, setIsOpen] = useState(false);
+    const [sheetName, setSheetName] = useState(null);
     const chooseList = useListChoice(onChange);
     const faction = useFaction(setup.myFactionId);
-    const {myList} = setup;
+    const {myList, listId, armies} = setup;
+    const closeSheet = () => setSheetName(null);
+
+    function removeList() {
+        closeSheet();
+        onChange((latest) => removeSideList(latest, 'me'));
+    }
 
     return (
         <>
@@ -27,69 +37,64 @@ export function MyListField({setup, onChange}) {
                 label="Your list · optional"
                 placeholder="Choose a list"
                 valueText={myList?.name}
-                detail={myList && `${myList.pointsLimit - setup.armies.me.unspentPoints} pts`}
+                detail={
+                    myList && (listId ? `${myList.pointsLimit - armies.me.unspentPoints} pts` : formatUnitCount(myList))
+                }
                 leading={myList && <FactionEmblem faction={faction} width={24} />}
-                onPress={() => setIsOpen(true)}
+                onPress={() => setSheetName('savedLists')}
             />
-            {isOpen && (
+            {sheetName === 'savedLists' && (
                 <ListPickerSheet
                     title="Your list"
-                    selectedId={setup.listId}
-                    noneLabel="No list"
-                    onSelect={(summary) =>
-                        summary
-                            ? chooseList('me', {listId: summary.id})
-                            : onChange((latest) => removeSideList(latest, 'me'))
+                    selectedId={listId}
+                    footer={
+                        <>
+                            <Button label="No list" variant="secondary" flex={1} onPress={removeList} />
+                            <Button
+                                label={myList ? 'Edit units' : 'Pick units'}
+                                variant="secondary"
+                                icon={ListPlus}
+                                flex={1}
+                                onPress={() => setSheetName('units')}
+                            />
+                        </>
                     }
-                    onClose={() => setIsOpen(false)}
+                    onSelect={({id}) => chooseList('me', {listId: id})}
+                    onClose={closeSheet}
                 />
+            )}
+            {sheetName === 'units' && (
+                <UnitPickerSheet setup={setup} side="me" onChange={onChange} onClose={closeSheet} />
             )}
         </>
     );
 }
 
 /**
- * The opponent's optional list: a saved one, or an imported one.
+ * The opponent's optional list: picked units, a saved list or an imported one.
  *
  * @param {import('./GameSetupForm').SetupProps & {onImportList: () => void}} props
  */
 export function OpponentListField({setup, onChange, onImportList}) {
-    const [sheetName, setSheetName] = useState(null);
-    const chooseList = useListChoice(onChange);
-    const closeSheet = () => setSheetName(null);
-    const actions = [
-        {label: 'Use a saved list', icon: ScrollText, onPress: () => setSheetName('savedLists')},
-        {label: 'Paste text or open a file', icon: ClipboardPaste, trailing: <PremiumBadge />, onPress: onImportList},
-        setup.opponentList !== null && {
-            label: 'Remove their list',
-            icon: X,
-            isDestructive: true,
-            onPress: () => onChange((latest) => removeSideList(latest, 'opponent')),
-        },
-    ];
+    const [isOpen, setIsOpen] = useState(false);
+    const list = setup.opponentList;
 
     return (
         <>
             <SelectField
                 label="Their list · optional"
                 placeholder="Add a list"
-                valueText={setup.opponentList?.name}
-                trailingIcon={setup.opponentList ? undefined : Plus}
-                onPress={() => setSheetName('actions')}
+                valueText={list && hasOnlyPickedUnits(list) ? formatUnitCount(list) : list?.name}
+                trailingIcon={list ? undefined : Plus}
+                onPress={() => setIsOpen(true)}
             />
-            {sheetName === 'actions' && (
-                <ActionSheet
-                    title="Their list"
-                    subtitle="It fills in their faction, cards and drops"
-                    actions={actions}
-                    onClose={closeSheet}
-                />
-            )}
-            {sheetName === 'savedLists' && (
-                <ListPickerSheet
-                    title="Their list"
-                    onSelect={({id}) => chooseList('opponent', {listId: id})}
-                    onClose={closeSheet}
+            {isOpen && (
+                <ArmyChoiceSheet
+                    setup={setup}
+                    side="opponent"
+                    onChange={onChange}
+                    onImportList={onImportList}
+                    onClose={() => setIsOpen(false)}
                 />
             )}
         </>

@@ -1,23 +1,48 @@
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {RecordLoader, Screen, ScreenContent, ScreenFooter, StorageNotices} from 'app/components';
+import {RecordLoader, Screen, ScreenContent, StorageNotices} from 'app/components';
 import {ConflictNotice} from 'app/components/sync/ConflictNotice';
 import {SPACING} from 'app/theme';
 import {GameReport} from '../report/GameReportScreen';
+import {ActionBar} from './ActionBar';
+import {ArmiesView} from './armies/ArmiesView';
 import {NextStepButton} from './NextStepButton';
+import {PhasesView} from './phases/PhasesView';
 import {ScoreColumns} from './ScoreColumns';
 import {TrackerSheet} from './sheets/TrackerSheet';
 import {TrackerHeader} from './TrackerHeader';
 import {TrackerPanels} from './TrackerPanels';
-import {LastActionLine, UndoButton, useUndo} from './UndoControls';
 import {useTracker} from './useTracker';
+import {useTrackerPosition} from './useTrackerPosition';
+import {ViewSwitcher} from './ViewSwitcher';
 
-/** On a shorter display, full panels would leave too little room for the controls. */
-const MIN_HEIGHT_FOR_FULL_PANELS = 740;
+/** On a shorter display, full panels and a fixed phase selector would leave too little room for the controls. */
+const MIN_HEIGHT_FOR_FULL_LAYOUT = 740;
 
-function GameTracker({record, onBack, onEndGame, onEditSetup}) {
+function ScoreView({tracker, notices, onEndGame}) {
+    return (
+        <>
+            <ScreenContent contentContainerStyle={styles.content}>
+                {notices}
+                <ScoreColumns tracker={tracker} />
+            </ScreenContent>
+            <ActionBar tracker={tracker}>
+                <NextStepButton tracker={tracker} onEndGame={onEndGame} />
+            </ActionBar>
+        </>
+    );
+}
+
+function GameTracker({record, onBack, onEndGame, onEditSetup, onImportList, ...armyCallbacks}) {
     const tracker = useTracker(record);
-    const undo = useUndo(tracker);
-    const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_FULL_PANELS;
+    const {viewName, position, setViewName, setPosition} = useTrackerPosition(record.id, tracker.state);
+    const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_FULL_LAYOUT;
+    const chooseArmy = (side) => tracker.openSheet('armyChoice', {side, onImportList});
+    const notices = (
+        <>
+            <StorageNotices />
+            <ConflictNotice record={record} onDiscarded={onBack} />
+        </>
+    );
 
     return (
         <Screen>
@@ -27,17 +52,23 @@ function GameTracker({record, onBack, onEndGame, onEditSetup}) {
                 onPressRound={() => tracker.openSheet('round', {onEditSetup})}
                 onEndGame={onEndGame}
             />
-            <TrackerPanels tracker={tracker} isCompact={isCompact} />
-            <ScreenContent contentContainerStyle={styles.content}>
-                <StorageNotices />
-                <ConflictNotice record={record} onDiscarded={onBack} />
-                <ScoreColumns tracker={tracker} />
-            </ScreenContent>
-            <LastActionLine undo={undo} onPress={() => tracker.openSheet('log')} />
-            <ScreenFooter style={styles.footer}>
-                <UndoButton undo={undo} />
-                <NextStepButton tracker={tracker} onEndGame={onEndGame} />
-            </ScreenFooter>
+            <TrackerPanels tracker={tracker} isCompact={isCompact} isSummary={viewName !== 'score'} />
+            {viewName === 'score' && <ScoreView tracker={tracker} notices={notices} onEndGame={onEndGame} />}
+            {viewName === 'phases' && (
+                <PhasesView
+                    tracker={tracker}
+                    notices={notices}
+                    position={position}
+                    isCompact={isCompact}
+                    onChangePosition={setPosition}
+                    onChooseArmy={chooseArmy}
+                    onEndGame={onEndGame}
+                />
+            )}
+            {viewName === 'armies' && (
+                <ArmiesView tracker={tracker} notices={notices} onChooseArmy={chooseArmy} {...armyCallbacks} />
+            )}
+            <ViewSwitcher viewName={viewName} onChange={setViewName} />
             <TrackerSheet tracker={tracker} />
         </Screen>
     );
@@ -46,16 +77,22 @@ function GameTracker({record, onBack, onEndGame, onEditSetup}) {
 /**
  * Tracks a game in progress. Every tap is saved, so leaving loses nothing. A finished game shows its report.
  *
- * @param {{gameId: string, onBack: () => void, onEndGame: () => void, onEditSetup: () => void}} props
+ * @param {import('./armies/ArmiesView').ArmyCallbacks & {
+ *     gameId: string,
+ *     onBack: () => void,
+ *     onEndGame: () => void,
+ *     onEditSetup: () => void,
+ *     onImportList: () => void,
+ * }} props
  */
-export function GameTrackerScreen({gameId, onBack, onEndGame, onEditSetup}) {
+export function GameTrackerScreen({gameId, onBack, ...callbacks}) {
     return (
         <RecordLoader recordId={gameId} noun="game" onBack={onBack}>
             {(record) =>
                 record.body.status === 'finished' ? (
                     <GameReport record={record} onBack={onBack} />
                 ) : (
-                    <GameTracker record={record} onBack={onBack} onEndGame={onEndGame} onEditSetup={onEditSetup} />
+                    <GameTracker record={record} onBack={onBack} {...callbacks} />
                 )
             }
         </RecordLoader>
@@ -63,6 +100,5 @@ export function GameTrackerScreen({gameId, onBack, onEndGame, onEditSetup}) {
 }
 
 const styles = StyleSheet.create({
-    content: {paddingHorizontal: SPACING.card, paddingTop: 6, paddingBottom: 0},
-    footer: {paddingHorizontal: SPACING.card, paddingTop: SPACING.gap},
+    content: {paddingHorizontal: SPACING.card, paddingTop: 6, paddingBottom: 6},
 });

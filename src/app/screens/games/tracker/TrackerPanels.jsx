@@ -5,8 +5,9 @@ import {useWindowDimensions, View} from 'react-native';
 import {FactionPanel, Icon, Row, Text, Touchable} from 'app/components';
 import {useHaptics} from 'app/hooks';
 import {useGameFactions} from 'app/hooks/useGameFactions';
+import {useTextFit} from 'app/hooks/useTextFit';
 import {createThemedStyles} from 'app/theme';
-import {calculateReachableScore, getSideName, setPriority} from 'core/games';
+import {calculateReachableScore, getResources, getSideName, setPriority} from 'core/games';
 import {joinDetails} from 'core/text';
 import {PanelPair, ScoreFigure, ScorePanel} from '../ScorePanels';
 import {POSSESSIVES} from '../sideWords';
@@ -79,17 +80,50 @@ function CompactPanel({faction, name, score, note, statuses}) {
     );
 }
 
+function SummaryPanel({faction, name, score, note, statuses}) {
+    const styles = useStyles();
+    const {isNarrow} = useTextFit();
+
+    return (
+        <FactionPanel faction={faction} edgeDepth={10} style={styles.compactPanel}>
+            <Row gap={4} style={[styles.compactRow, styles.summaryRow]}>
+                <View style={styles.shrink}>
+                    <Text variant="strong" color="onFaction" numberOfLines={1}>
+                        {name}
+                    </Text>
+                    <Text variant="caption" color="onFaction" numberOfLines={1}>
+                        {joinDetails([note, !isNarrow && statuses[0]?.label])}
+                    </Text>
+                </View>
+                <ScoreFigure score={score} variant="display" style={styles.compactScore} />
+            </Row>
+        </FactionPanel>
+    );
+}
+
+function formatPanelNote(state, side, isSummary) {
+    if (isSummary) {
+        return `${getResources(state, side).commandPoints} CP`;
+    }
+    const reachableScore = calculateReachableScore(state, side);
+    return reachableScore === null ? null : `max ${reachableScore}`;
+}
+
 /**
  * Both scores, with whose turn it is, priority and the underdog. A tap gives that side priority.
  *
- * @param {{tracker: import('./useTracker').Tracker, isCompact: boolean}} props
+ * @param {object} props
+ * @param {import('./useTracker').Tracker} props.tracker
+ * @param {boolean} props.isCompact For a short display.
+ * @param {boolean} props.isSummary The smallest panels, which show command points, for a view without their steppers.
  */
-export function TrackerPanels({tracker: {state, dispatch, openSheet}, isCompact}) {
+export function TrackerPanels({tracker: {state, dispatch, openSheet}, isCompact, isSummary}) {
     const styles = useStyles();
     const {game} = state;
     const factions = useGameFactions(game);
     const triggerHaptic = useHaptics();
     const isShort = useWindowDimensions().height < MIN_HEIGHT_FOR_TALL_SEASON_PANELS && game.season !== null;
+    const SmallPanel = isSummary ? SummaryPanel : CompactPanel;
 
     function givePriority(side) {
         if (game.season) {
@@ -101,13 +135,12 @@ export function TrackerPanels({tracker: {state, dispatch, openSheet}, isCompact}
     }
 
     function renderPanel(side) {
-        const reachableScore = calculateReachableScore(state, side);
         const statuses = listStatuses(state, side);
         const panelProps = {
             faction: factions[side],
             name: getSideName(game, side),
             score: state.scores[side],
-            note: reachableScore === null ? null : `max ${reachableScore}`,
+            note: formatPanelNote(state, side, isSummary),
         };
         return (
             <Touchable
@@ -119,8 +152,8 @@ export function TrackerPanels({tracker: {state, dispatch, openSheet}, isCompact}
                 accessibilityHint="Gives this side priority"
                 onPress={() => givePriority(side)}
                 style={styles.target}>
-                {isCompact ? (
-                    <CompactPanel {...panelProps} statuses={statuses} />
+                {isCompact || isSummary ? (
+                    <SmallPanel {...panelProps} statuses={statuses} />
                 ) : (
                     <ScorePanel {...panelProps} minHeight={isShort ? SHORT_PANEL_HEIGHT : undefined}>
                         <StatusPills statuses={statuses} labelCount={2} />
@@ -148,5 +181,6 @@ const useStyles = createThemedStyles((colors) => ({
     prominentPill: {backgroundColor: colors.emblemBorder},
     compactPanel: {flexGrow: 1, minHeight: 72, paddingHorizontal: 11, paddingBottom: 18},
     compactRow: {alignSelf: 'stretch', justifyContent: 'space-between', marginTop: 3},
+    summaryRow: {marginTop: 8},
     compactScore: {marginTop: -8, marginBottom: -6, marginRight: -4},
 }));

@@ -8,6 +8,7 @@ import {useIsNarrowLayout} from 'app/hooks/useIsNarrowLayout';
 import {SPACING, TARGET_SIZE} from 'app/theme';
 import {describeLastAction, undoLastAction} from 'core/games';
 import {joinDetails} from 'core/text';
+import {LinkButton} from './LinkButton';
 
 /**
  * @typedef {object} Undo
@@ -60,29 +61,24 @@ export function useUndo({state: {game}, dispatch}) {
 /**
  * The footer's Undo button. In a narrow layout it leaves the spare width to the button beside it.
  *
- * @param {{undo: Undo}} props
+ * @param {{undo: Undo, isInline?: boolean}} props With `isInline` it is a link at the end of `LastActionLine`.
  */
-export function UndoButton({undo}) {
+export function UndoButton({undo, isInline = false}) {
     const isNarrow = useIsNarrowLayout();
+    const buttonProps = {label: 'Undo', icon: Undo2, isDisabled: !undo.lastAction, onPress: undo.undoAction};
 
-    return (
-        <Button
-            label="Undo"
-            variant="secondary"
-            icon={Undo2}
-            flex={isNarrow ? undefined : 1}
-            isDisabled={!undo.lastAction}
-            onPress={undo.undoAction}
-        />
-    );
+    if (isInline) {
+        return <LinkButton {...buttonProps} style={styles.inlineButton} />;
+    }
+    return <Button {...buttonProps} variant="secondary" flex={isNarrow ? undefined : 1} />;
 }
 
 /**
  * Names the last action, or the one just undone, and opens the log.
  *
- * @param {{undo: Undo, onPress: () => void}} props
+ * @param {{undo: Undo, hasLogLabel: boolean, onPress: () => void}} props
  */
-export function LastActionLine({undo: {lastAction, undoneAction}, onPress}) {
+export function LastActionLine({undo: {lastAction, undoneAction}, hasLogLabel, onPress}) {
     const action = undoneAction ?? lastAction;
 
     return (
@@ -100,16 +96,22 @@ export function LastActionLine({undo: {lastAction, undoneAction}, onPress}) {
                     'Nothing recorded yet'
                 )}
             </Text>
-            <Text variant="label" color="accent">
-                Log
-            </Text>
-            <Icon source={ChevronRight} size={16} color="accent" />
+            {hasLogLabel && (
+                <>
+                    <Text variant="label" color="accent">
+                        Log
+                    </Text>
+                    <Icon source={ChevronRight} size={16} color="accent" />
+                </>
+            )}
         </Touchable>
     );
 }
 
 const styles = StyleSheet.create({
+    inlineButton: {marginRight: SPACING.card},
     line: {
+        flex: 1,
         minHeight: TARGET_SIZE,
         flexDirection: 'row',
         alignItems: 'center',
