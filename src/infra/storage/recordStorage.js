@@ -3,13 +3,7 @@ import {decodeValue, encodeValue, listKeys} from './storedValues';
 const NAMESPACES_PREFIX = 'accounts/';
 const SYNC_STATE_KEY = 'syncState';
 
-/**
- * Returns the prefix of every storage key that belongs to a namespace.
- *
- * @param {string} namespace A user id, or `ANONYMOUS_NAMESPACE`.
- * @returns {string}
- */
-export function getNamespacePrefix(namespace) {
+function getNamespacePrefix(namespace) {
     return `${NAMESPACES_PREFIX}${namespace}/`;
 }
 
@@ -46,6 +40,7 @@ export async function removeNamespaces(storage) {
 export function createRecordStorage(storage, namespace) {
     const recordPrefix = `${getNamespacePrefix(namespace)}records/`;
     const summaryPrefix = `${getNamespacePrefix(namespace)}summaries/`;
+    const backupPrefix = `${getNamespacePrefix(namespace)}unreadableRecords/`;
     const syncStateKey = getNamespacePrefix(namespace) + SYNC_STATE_KEY;
 
     async function readValues(prefix, ids) {
@@ -55,6 +50,12 @@ export function createRecordStorage(storage, namespace) {
 
     function encodeEntries(prefix, values) {
         return values.map((value) => [prefix + value.id, encodeValue(value)]);
+    }
+
+    async function backUpRecords(ids) {
+        const textsByKey = await storage.getMany(ids.map((id) => recordPrefix + id));
+        const entries = ids.map((id) => [backupPrefix + id, textsByKey[recordPrefix + id] ?? '']);
+        await storage.setMany(Object.fromEntries(entries));
     }
 
     return {
@@ -68,6 +69,8 @@ export function createRecordStorage(storage, namespace) {
                     ...encodeEntries(summaryPrefix, summaries),
                 ]),
             ),
+        /** Copies the stored text of each record, undecoded, to a key that sync never writes. */
+        backUpRecords,
         readSyncState: async () => decodeValue(await storage.getItem(syncStateKey)),
         writeSyncState: (syncState) => storage.setMany({[syncStateKey]: encodeValue(syncState)}),
         removeEntries: (ids) => storage.removeMany(ids.flatMap((id) => [recordPrefix + id, summaryPrefix + id])),

@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk.js';
+import compact from 'lodash/compact.js';
 import difference from 'lodash/difference.js';
 import noop from 'lodash/noop.js';
 import once from 'lodash/once.js';
@@ -15,10 +16,11 @@ import {createRecordStorage} from './recordStorage';
  * @typedef {object} SyncState
  * @property {number} cursor The last revision pulled.
  * @property {string | null} syncedAt When a cycle last completed.
+ * @property {boolean} isPullPending True from a push result until the end of the next pull, which has any conflict copy.
  * @property {string | null} rejectionStamp Rejected records are sent again when the current stamp differs from this.
  */
 
-const INITIAL_SYNC_STATE = {cursor: 0, syncedAt: null, rejectionStamp: null};
+const INITIAL_SYNC_STATE = {cursor: 0, syncedAt: null, isPullPending: false, rejectionStamp: null};
 const REBUILD_BATCH_SIZE = 50;
 
 /**
@@ -79,13 +81,25 @@ export function createRecordStore({storage, namespace, summarizer, environment})
         }
     }
 
+    /** An unreadable record can hold an unsent edit, so its text is kept when the server's version replaces it. */
+    async function backUpUnreadableRecords(replacedIds, currentRecords) {
+        const readableIds = compact(currentRecords).map(({id}) => id);
+        const unreadableIds = difference(replacedIds, readableIds).filter((id) => summariesById.getValue().has(id));
+        if (unreadableIds.length > 0) {
+            await recordStorage.backUpRecords(unreadableIds);
+        }
+    }
+
     function updateRecords(ids, transformRecord) {
         return enqueueTask(async () => {
-            const records = (await readRecords(ids)).flatMap((record, index, currentRecords) => {
+            const currentRecords = await readRecords(ids);
+            const records = currentRecords.flatMap((record, index) => {
                 const nextRecord = transformRecord(record, index, currentRecords);
                 return nextRecord === record ? [] : [nextRecord];
             });
             if (records.length > 0) {
+                const changedIds = records.map(({id}) => id);
+                await backUpUnreadableRecords(changedIds, currentRecords);
                 records
                     .filter(({id}) => cachedRecordsById.has(id))
                     .forEach((record) => cachedRecordsById.set(record.id, record));

@@ -1,3 +1,5 @@
+import noop from 'lodash/noop.js';
+import once from 'lodash/once.js';
 import {createFactionRules, SNAPSHOT_SCHEMA_VERSION} from 'core/rules';
 import {fetchLatestSnapshot} from 'infra/api/rulesApi';
 import {createObservable} from 'infra/support/observable';
@@ -11,13 +13,18 @@ import {createSnapshotStorage, SHARED_PART} from './snapshotStorage';
  */
 
 /** Reads one snapshot version, parsing each part on first use. */
-function createSnapshotReader(snapshotStorage, manifest) {
+function createSnapshotReader(snapshotStorage, manifest, onUnreadablePart) {
     const partsByName = new Map();
     const factionRulesById = new Map();
 
     async function loadPart(partName) {
         if (!partsByName.has(partName)) {
-            partsByName.set(partName, await snapshotStorage.readPart(manifest.version, partName));
+            const part = await snapshotStorage.readPart(manifest.version, partName);
+            if (!part) {
+                onUnreadablePart(manifest);
+                throw new Error(`part "${partName}" of rules version ${manifest.version} is missing or unreadable`);
+            }
+            partsByName.set(partName, part);
         }
         return partsByName.get(partName);
     }
@@ -53,10 +60,22 @@ export function createRulesRepository({storage, apiClient, bundledRules}) {
     const enqueueTask = createTaskQueue();
     const manifest = createObservable(null);
     const downloadProgress = createObservable(null);
+    // Once, so that a part which no download supplies causes no loop. Later update checks repeat a failed repair.
+    const startRepair = once(() => enqueueTask(updateSnapshot).catch(noop));
     let reader = null;
+    let isCorrupt = false;
+
+    function handleUnreadablePart(readerManifest) {
+        // A read that began before an update misses the parts that the update removed.
+        if (readerManifest === manifest.getValue()) {
+            isCorrupt = true;
+            startRepair();
+        }
+    }
 
     function activateManifest(nextManifest) {
-        reader = createSnapshotReader(snapshotStorage, nextManifest);
+        reader = createSnapshotReader(snapshotStorage, nextManifest, handleUnreadablePart);
+        isCorrupt = false;
         manifest.setValue(nextManifest);
     }
 
@@ -68,21 +87,29 @@ export function createRulesRepository({storage, apiClient, bundledRules}) {
         await snapshotStorage.removeOtherVersions(snapshot.version);
     }
 
+    async function installBundledSnapshot() {
+        await installSnapshot(await bundledRules.loadSnapshot(), {isBundled: true});
+    }
+
     async function loadManifest() {
         const storedManifest = await snapshotStorage.readManifest();
         const isFromPreviousBundle = storedManifest?.isBundled && storedManifest.version !== bundledRules.version;
         if (storedManifest && !isFromPreviousBundle) {
             activateManifest(storedManifest);
         } else {
-            await installSnapshot(await bundledRules.loadSnapshot(), {isBundled: true});
+            await installBundledSnapshot();
         }
     }
 
     async function updateSnapshot() {
-        const {version} = manifest.getValue();
+        const {version, isBundled} = manifest.getValue();
+        if (isCorrupt && isBundled) {
+            await installBundledSnapshot();
+        }
+        const storedVersion = isCorrupt ? null : version;
         try {
-            const snapshot = await fetchLatestSnapshot(apiClient, version, downloadProgress.setValue);
-            if (snapshot !== null && snapshot.version !== version) {
+            const snapshot = await fetchLatestSnapshot(apiClient, storedVersion, downloadProgress.setValue);
+            if (snapshot !== null && snapshot.version !== storedVersion) {
                 await installSnapshot(snapshot, {isBundled: false});
             }
         } finally {
@@ -96,7 +123,7 @@ export function createRulesRepository({storage, apiClient, bundledRules}) {
         /** The fraction received while a new snapshot downloads, and otherwise null. */
         downloadProgress,
         loadManifest,
-        /** Adopts whichever version the server publishes. Any failure rejects and keeps the current one. */
+        /** Adopts whichever version the server publishes, and repairs a corrupt one. A failure rejects. */
         updateSnapshot: () => enqueueTask(updateSnapshot),
         /** Resolves with a snapshot whose `factions` are only the given ones and their dependencies. */
         loadSnapshot: (factionIds) => reader.loadSnapshot(factionIds),

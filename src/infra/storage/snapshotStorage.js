@@ -23,13 +23,9 @@ export function createSnapshotStorage(storage) {
             return manifest?.schemaVersion === SNAPSHOT_SCHEMA_VERSION ? manifest : null;
         },
 
-        /** `partName` is a faction id or `SHARED_PART`. */
+        /** `partName` is a faction id or `SHARED_PART`. Resolves with null for a missing or unreadable part. */
         async readPart(version, partName) {
-            const part = decodeValue(await storage.getItem(getPartKey(version, partName)));
-            if (!part) {
-                throw new Error(`part "${partName}" of rules version ${version} is missing or unreadable`);
-            }
-            return part;
+            return decodeValue(await storage.getItem(getPartKey(version, partName)));
         },
 
         /** Writes the manifest last, so that an interruption leaves the previous snapshot in use. */

@@ -155,6 +155,15 @@ describe.each([
 
         expect(await storage.getItem(UNREADABLE_KEY)).toBe(text);
     });
+
+    test('is backed up when a readable version replaces it', async () => {
+        const store = await openStore();
+
+        await store.updateRecords(['item-2'], () => ({...ITEM, id: 'item-2'}));
+
+        expect((await store.openRecord('item-2')).body).toEqual(ITEM.body);
+        expect(await storage.getItem('accounts/user-1/unreadableRecords/item-2')).toBe(text);
+    });
 });
 
 test('editRecords writes an edited and a new record in one transaction', async () => {

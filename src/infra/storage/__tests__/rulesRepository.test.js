@@ -87,3 +87,49 @@ test.each([
 
     expect(await getVersionAfterRelaunch()).toBe(SAMPLE_SNAPSHOT.version);
 });
+
+describe('an unreadable part', () => {
+    async function readCorruptPart(rules) {
+        await storage.setMany({[`rules/${rules.manifest.getValue().version}/${FACTION.id}`]: '{"formatVer'});
+        await expect(rules.loadFactionRules(FACTION.id)).rejects.toThrow('unreadable');
+    }
+
+    function waitForRepair(rules) {
+        return new Promise((resolve) => rules.manifest.subscribe(resolve));
+    }
+
+    beforeEach(() => {
+        apiClient.get.mockImplementation(async (url, {headers}) =>
+            headers['If-None-Match'] === '"published"' ? {status: 304} : {status: 200, data: PUBLISHED_SNAPSHOT},
+        );
+    });
+
+    test('of the bundled snapshot is restored offline', async () => {
+        apiClient.get.mockRejectedValue(new Error('Network Error'));
+        const rules = await launchRepository();
+
+        await Promise.all([waitForRepair(rules), readCorruptPart(rules)]);
+
+        expect((await rules.loadFactionRules(FACTION.id)).faction).toEqual(FACTION);
+    });
+
+    test('of a downloaded snapshot is downloaded again', async () => {
+        const rules = await launchRepository();
+        await rules.updateSnapshot();
+
+        await Promise.all([waitForRepair(rules), readCorruptPart(rules)]);
+
+        expect((await rules.loadFactionRules(FACTION.id)).faction).toEqual(FACTION);
+    });
+
+    test('found offline is repaired by the next update check', async () => {
+        const rules = await launchRepository();
+        await rules.updateSnapshot();
+        apiClient.get.mockRejectedValueOnce(new Error('Network Error'));
+        await readCorruptPart(rules);
+
+        await rules.updateSnapshot();
+
+        expect((await rules.loadFactionRules(FACTION.id)).faction).toEqual(FACTION);
+    });
+});
