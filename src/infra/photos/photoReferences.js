@@ -17,9 +17,17 @@ async function readSettledSummaries(store) {
     return [...store.summariesById.getValue().values()];
 }
 
-async function readStoredSummaries(storage, namespace) {
+async function readStoredNamespace(storage, namespace) {
     const recordStorage = createRecordStorage(storage, namespace);
-    return recordStorage.readSummaries(await recordStorage.listIds());
+    return {
+        summaries: await recordStorage.readSummaries(await recordStorage.listIds()),
+        syncState: await recordStorage.readSyncState(),
+    };
+}
+
+/** An edit that lost a conflict leaves the device at its push, and returns as a conflict copy with the next pull. */
+function hasKnownReferences({summaries, syncState}) {
+    return !syncState?.isPullPending && summaries.every((summary) => summary && !summary.isUnreadable);
 }
 
 /**
@@ -34,7 +42,7 @@ export async function listReferencedPhotoIds(store) {
 
 /**
  * Returns those of `photoIds` that no record on the device references, in any namespace: a signed-out account can
- * hold the only copy of a photo. While a record is unreadable or unsaved its reference is unknown, so none is returned.
+ * hold the only copy of a photo. None is returned while a record is unreadable, unsaved or awaiting a pull.
  *
  * @param {string[]} photoIds
  * @param {Pick<import('app/composition/createServices').Services, 'records' | 'storage'>} dependencies
@@ -48,12 +56,14 @@ export async function selectUnreferencedPhotoIds(photoIds, {records, storage}) {
     }
 
     const otherNamespaces = without(await listNamespaces(storage), store.namespace);
-    const otherSummaries = await Promise.all(otherNamespaces.map((name) => readStoredSummaries(storage, name)));
+    const otherContents = await Promise.all(otherNamespaces.map((name) => readStoredNamespace(storage, name)));
     // Sign-in copies a record into the active store before it removes the original, so that store is read last.
-    const summaries = [...otherSummaries.flat(), ...(await readSettledSummaries(store))];
+    const activeContent = {summaries: await readSettledSummaries(store), syncState: store.syncState.getValue()};
+    const contents = [...otherContents, activeContent];
     const areReferencesKnown =
         store === records.activeStore.getValue() &&
         store.unsavedIds.getValue().length === 0 &&
-        summaries.every((summary) => summary && !summary.isUnreadable);
+        contents.every(hasKnownReferences);
+    const summaries = contents.flatMap((content) => content.summaries);
     return areReferencesKnown ? difference(candidateIds, extractPhotoIds(summaries)) : [];
 }

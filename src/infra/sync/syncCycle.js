@@ -32,6 +32,7 @@ async function pushChanges(store, client) {
         const {batches, oversizedChanges} = planPush((await store.readRecords(ids)).filter(Boolean));
         for (const changes of batches) {
             const {results} = await client.sendRequest({method: 'POST', url: '/sync', data: {changes}});
+            await store.saveSyncState({isPullPending: true});
             await storeResults(store, changes, (index) => results[index]);
             await store.saveSyncState({cursor: advanceCursor(store.syncState.getValue().cursor, results)});
         }
@@ -68,5 +69,5 @@ export async function runSyncCycle({appVersion, environment, getAuthorizedClient
     await clearOutdatedRejections(store, `${appVersion}/${session.getValue()?.user.premiumUntil}`);
     await pushChanges(store, client);
     await pullRecords(store, client);
-    await store.saveSyncState({syncedAt: environment.getTimestamp()});
+    await store.saveSyncState({syncedAt: environment.getTimestamp(), isPullPending: false});
 }

@@ -1,17 +1,18 @@
 import {addMonths} from 'date-fns/addMonths';
 import {formatPhotoUri, parsePhotoId} from 'core/collection';
-import {createFakePhotoFiles, createPickedPhoto} from '../../../../dev/photos.fake';
-import {createMemoryServer} from '../../../../dev/server/memoryServer';
-import {createFakeStorage} from '../../../../dev/storage.fake';
-import {buildItem} from '../../../../dev/testing/collectionItems';
-import {createSignedInPorts, TEST_CREDENTIALS} from '../../../../dev/testing/signedInPorts';
-import {launchDevice} from '../../../../dev/testing/syncDevice';
+import {createFakePhotoFiles, createPickedPhoto} from 'dev/photos.fake';
+import {createMemoryServer} from 'dev/server/memoryServer';
+import {createFakeStorage} from 'dev/storage.fake';
+import {buildItem} from 'dev/testing/collectionItems';
+import {createSignedInPorts, TEST_CREDENTIALS} from 'dev/testing/signedInPorts';
+import {failRequest, launchDevice} from 'dev/testing/syncDevice';
 import {createPhotoService} from '../photoService';
 
 const PHOTO_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 1);
 const REMOTE_PHOTO_ID = '00000000-0000-4000-8000-000000000001';
 const HOUR_MS = 60 * 60 * 1000;
 
+let server;
 let device;
 let photos;
 let sendRequest;
@@ -47,7 +48,8 @@ async function addItemWithPhoto() {
 beforeEach(async () => {
     jest.useFakeTimers();
     sendRequest = jest.fn(async (url, {method}) => (method === 'PUT' ? {status: 204} : new Response(PHOTO_BYTES)));
-    const ports = await createSignedInPorts(createMemoryServer());
+    server = createMemoryServer();
+    const ports = await createSignedInPorts(server);
     await ports.billing.setExpiry(addMonths(Date.now(), 1).toISOString());
     await launchServices({...ports, photoFiles: createFakePhotoFiles(createFakeStorage(), sendRequest)});
 });
@@ -188,6 +190,24 @@ describe('files', () => {
         await advanceTime();
 
         expect(await device.photoFiles.listPhotoIds()).toEqual([photoId]);
+    });
+
+    test('keeps the file of an edit that lost a conflict until its copy is pulled', async () => {
+        const itemId = await device.createRecord(buildItem(), 'collectionItem');
+        await advanceTime();
+        device.connectivity.setOnline(false);
+        await photos.attachPhoto(device.getStore(), itemId, createPickedPhoto(PHOTO_BYTES).uri);
+        await advanceTime();
+        const otherDevice = await launchDevice(await createSignedInPorts(server));
+        await otherDevice.runCycle();
+        await otherDevice.editRecord(itemId, {stage: 'based'});
+        await otherDevice.runCycle();
+
+        failRequest(device, 'GET /sync');
+        await expect(device.runCycle()).rejects.toThrow();
+        await advanceTime();
+
+        expect(await device.photoFiles.listPhotoIds()).toHaveLength(1);
     });
 
     test('a wipe removes every file', async () => {
