@@ -20,6 +20,8 @@ export function QueryProvider({children}) {
 
     useEffect(() => connectivity.subscribe((isOnline) => onlineManager.setOnline(isOnline)), [connectivity]);
     useEffect(() => {
+        // Android can unmount the app in the background, and report `active` before it mounts it again.
+        focusManager.setFocused(true);
         const subscription = AppState.addEventListener('change', (state) =>
             focusManager.setFocused(state === 'active'),
         );

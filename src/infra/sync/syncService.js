@@ -75,6 +75,8 @@ export function createSyncService(dependencies) {
         },
         /** Returns a function that stops sync. */
         startSync() {
+            // Android can unmount the app in the background, and later mount it again with the same services.
+            isForeground = true;
             followStore(records.activeStore.getValue());
             const unsubscribers = [
                 records.activeStore.subscribe(followStore),

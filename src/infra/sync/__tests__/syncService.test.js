@@ -87,6 +87,17 @@ test('pulls when the app returns to the foreground', async () => {
     expect(await device.readRecord(recordId)).not.toBeNull();
 });
 
+test('follows changes after it is stopped in the background and started again', async () => {
+    const device = await launchSyncingDevice();
+    device.sync.setForeground(false);
+    device.stopAccount();
+
+    await device.startAccount();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(await device.readRecord(await createRemoteRecord())).not.toBeNull();
+});
+
 test('starts no cycle while one is running, and one straight after it', async () => {
     const device = await launchSyncingDevice();
     interceptRequest(device, 'GET /sync', (forwardRequest) =>
