@@ -68,8 +68,14 @@ export function useRecordCacheUpdates() {
  * @returns {import('@tanstack/react-query').UseQueryResult<import('core/sync/records').LocalRecord | null>}
  */
 export function useRecord(id) {
+    const {records} = useServices();
     const store = useRecordStore();
-    return useQuery({queryKey: ['record', store.namespace, id], queryFn: id ? () => store.openRecord(id) : skipToken});
+    return useQuery({
+        queryKey: ['record', store.namespace, id],
+        queryFn: id ? () => records.waitForMove().then(() => store.openRecord(id)) : skipToken,
+        // A screen stays mounted, with its sheets, while sign-in moves its record to the account's store.
+        placeholderData: (previousRecord) => (id && previousRecord?.id === id ? previousRecord : undefined),
+    });
 }
 
 /** A covered screen does not render for a change until it is focused again. */

@@ -12,19 +12,10 @@ export function createAccountLifecycle({preferences, records, sessionStore}) {
     const enqueueTask = createTaskQueue();
     const wipeListeners = new Set();
 
-    async function activateSessionNamespace() {
-        const session = sessionStore.session.getValue();
-        await records.activateNamespace(session?.user.id ?? ANONYMOUS_NAMESPACE);
-        if (session) {
-            // Records that fail to move stay in the anonymous namespace, and the next launch moves them.
-            await records.adoptAnonymousRecords().catch((error) => console.warn('adoptAnonymousRecords failed', error));
-        }
-    }
-
     function changeSession(applyChange) {
         return enqueueTask(async () => {
             await applyChange();
-            await activateSessionNamespace();
+            await records.activateNamespace(sessionStore.session.getValue()?.user.id ?? ANONYMOUS_NAMESPACE);
         });
     }
 

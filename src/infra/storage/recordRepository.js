@@ -31,6 +31,7 @@ export function createRecordRepository({storage, rules, environment}) {
     const summarizer = createRecordSummarizer(rules);
     const storesByNamespace = new Map();
     const activeStore = createObservable(null);
+    let pendingMove = null;
 
     async function openStore(namespace) {
         if (!storesByNamespace.has(namespace)) {
@@ -41,8 +42,20 @@ export function createRecordRepository({storage, rules, environment}) {
         return store;
     }
 
+    async function moveAnonymousRecords(store) {
+        try {
+            await moveRecords(await openStore(ANONYMOUS_NAMESPACE), store);
+        } catch (error) {
+            // The remaining records stay in the anonymous namespace, and the next launch moves them.
+            console.warn('moveAnonymousRecords failed', error);
+        }
+    }
+
     async function activateNamespace(namespace) {
-        activeStore.setValue(await openStore(namespace));
+        const store = await openStore(namespace);
+        pendingMove = namespace === ANONYMOUS_NAMESPACE ? null : moveAnonymousRecords(store);
+        activeStore.setValue(store);
+        await pendingMove;
     }
 
     async function eraseNamespaces() {
@@ -61,9 +74,10 @@ export function createRecordRepository({storage, rules, environment}) {
         activeStore,
         /** Resolves with a namespace's store once its summaries are loaded. */
         openStore,
+        /** For a user's namespace, it also moves the anonymous records into it. */
         activateNamespace,
-        /** Moves the anonymous records into the active store, which must be a user's. */
-        adoptAnonymousRecords: async () => moveRecords(await openStore(ANONYMOUS_NAMESPACE), activeStore.getValue()),
+        /** Resolves once the active store has the anonymous records. */
+        waitForMove: async () => pendingMove,
         /** Erases every namespace from the device, and activates an empty anonymous one. */
         eraseNamespaces,
     };

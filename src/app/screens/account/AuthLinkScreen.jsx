@@ -1,6 +1,7 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 import {ActivityIndicator} from 'react-native';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import Mail from 'lucide-react-native/icons/mail';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
@@ -8,6 +9,7 @@ import {validateEmail} from 'core/account';
 import {Button, EmptyState, PendingScreen, Screen, ScreenContent, ScreenHeader} from 'app/components';
 import {describeFailure, FailureNotice} from 'app/components/account/FailureNotice';
 import {useServices} from 'app/hooks';
+import {useSession} from 'app/hooks/useSession';
 import {useTheme} from 'app/theme';
 import {EmailField} from './forms/CredentialFields';
 import {FormActions, FormScreen} from './forms/FormScreen';
@@ -55,11 +57,19 @@ function EmailConfirmation({token, onSignedIn, onLinkSent, onClose}) {
     );
 }
 
-function RedemptionFailure({error, linkRequest, onRetry, onLinkSent, onChangeEmail}) {
+function RedemptionFailure({error, linkRequest, onRetry, onLinkSent, onChangeEmail, onClose}) {
     const {account} = useServices();
+    const {status, user} = useSession();
     const mutation = useMutation({mutationFn: account.requestMagicLink});
     const {title, detail} = describeFailure(error);
 
+    if (error.code === 'invalidLink' && linkRequest.purpose === 'signIn' && status === 'signedIn') {
+        return (
+            <EmptyState icon={CloudCheck} title="You’re already signed in" message={user.email}>
+                <Button label="Continue" onPress={onClose} />
+            </EmptyState>
+        );
+    }
     return (
         <EmptyState icon={Link2Off} tone="danger" title={title} message={detail}>
             {error.code === 'invalidLink' ? (
@@ -101,7 +111,13 @@ function AutomaticRedemption({token, linkRequest, onSignedIn, onClose, ...failur
             <ScreenHeader onClose={onClose} />
             <ScreenContent hasBottomInset>
                 {error ? (
-                    <RedemptionFailure error={error} linkRequest={linkRequest} onRetry={redeemLink} {...failureProps} />
+                    <RedemptionFailure
+                        error={error}
+                        linkRequest={linkRequest}
+                        onRetry={redeemLink}
+                        onClose={onClose}
+                        {...failureProps}
+                    />
                 ) : (
                     <EmptyState icon={WandSparkles} title="Signing you in" message={email}>
                         <ActivityIndicator color={colors.accent} />

@@ -1,9 +1,9 @@
 import {screen} from '@testing-library/react-native';
-import {createFakeEnvironment} from '../../../../../dev/environment.fake';
-import {buildList} from '../../../../../dev/seed/buildList';
-import {buildItemRecord} from '../../../../../dev/testing/collectionItems';
-import {pressControl, renderApp} from '../../../../../dev/testing/renderApp';
-import {getSampleRules} from '../../../../../dev/testing/sampleRules';
+import {createFakeEnvironment} from 'dev/environment.fake';
+import {buildList} from 'dev/seed/buildList';
+import {buildItemRecord} from 'dev/testing/collectionItems';
+import {pressControl, renderApp} from 'dev/testing/renderApp';
+import {getSampleRules} from 'dev/testing/sampleRules';
 
 const LIST = buildList(
     getSampleRules('highbeacon-wardens'),

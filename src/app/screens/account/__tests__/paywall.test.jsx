@@ -1,4 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
+import {resolveList} from 'core/armyLists';
+import {createListLink} from 'core/listFormats';
+import {createFactionRules} from 'core/rules';
 import {createFakeEnvironment} from 'dev/environment.fake';
 import {createSeedLists} from 'dev/seed/lists';
 import {createMemoryServer} from 'dev/server/memoryServer';
@@ -34,12 +37,53 @@ test('a free player sees the store’s price and the renewal terms', async () =>
     expect(screen.getByText(/^Renews monthly until you cancel/)).toBeOnTheScreen();
 });
 
-test('a purchase opens the feature that was tapped', async () => {
-    await openPremiumFeature();
+describe('a purchase opens what the player tapped', () => {
+    test.each([
+        ['More', /^Collection/, 'Collection'],
+        ['More', /^Statistics/, 'Statistics'],
+        ['More', /^Import a list/, 'Import a list'],
+        ['More', 'Subscribe', 'More'],
+        ['Lists', 'Import a list', 'Import a list'],
+        ['Games', 'Statistics', 'Statistics'],
+    ])('from %s, %s', async (tabName, controlName, expectedHeading) => {
+        await renderApp({ports});
+        await pressControl(tabName, 'tab');
+        await pressControl(controlName);
 
-    await pressControl('Subscribe');
+        await pressControl('Subscribe');
 
-    expectHeading('Import a list');
+        expectHeading(expectedHeading);
+    });
+
+    test('from a list link that launched the app', async () => {
+        ports.links.receiveUrl(createListLink(resolveList(LIST, createFactionRules(SAMPLE_SNAPSHOT, LIST.factionId))));
+        await renderApp({ports, preferences: {hasSeenWelcome: false}});
+
+        await pressControl('Subscribe');
+
+        expect(screen.getByText(LIST.name)).toBeOnTheScreen();
+    });
+
+    test('from “Their list” in a new game', async () => {
+        await renderApp({ports});
+        await pressControl('Start a game');
+        await pressControl(/^Their list/);
+        await pressControl(/^Paste text/);
+
+        await pressControl('Subscribe');
+
+        expectHeading(/their list|opponent’s list/i);
+    });
+
+    test('from a list’s Collection row', async () => {
+        await renderApp({ports, records: [{kind: 'list', body: LIST}]});
+        await pressControl(new RegExp(`^${LIST.name}`));
+        await pressControl(/^Collection/);
+
+        await pressControl('Subscribe');
+
+        expectHeading('Your miniatures');
+    });
 });
 
 test('a cancelled purchase leaves the offer without an error', async () => {

@@ -5,7 +5,7 @@ import {createMemoryServer} from 'dev/server/memoryServer';
 import {advanceTime, enterText, pressControl, renderApp} from 'dev/testing/renderApp';
 import {SAMPLE_SNAPSHOT} from 'dev/testing/sampleRules';
 import {createConnectedPorts, createSignedInPorts, TEST_CREDENTIALS} from 'dev/testing/signedInPorts';
-import {failRequest} from 'dev/testing/syncDevice';
+import {failRequest, interceptRequest} from 'dev/testing/syncDevice';
 
 const {email: EMAIL, password: PASSWORD} = TEST_CREDENTIALS;
 const [LIST] = createSeedLists(SAMPLE_SNAPSHOT, createFakeEnvironment());
@@ -51,7 +51,31 @@ test('“Continue offline” opens Home and is remembered', async () => {
     expect(preferences.values.getValue().hasSeenWelcome).toBe(true);
 });
 
+test('a first sign-in from the share sheet returns to that sheet', async () => {
+    await renderApp({ports, isPremium: true, records: [{kind: 'list', body: LIST}]});
+    await pressControl(new RegExp(`^${LIST.name}`));
+    await pressControl('Share list');
+    await pressControl('Web link', 'radio');
+    await pressControl('Sign in');
+    await requestMagicLink();
+    interceptRequest(ports, 'GET /shares', async () => ({status: 200, data: {shares: []}}));
+
+    await openLatestLink();
+
+    expect(screen.getByRole('button', {name: 'Create web link'})).toBeEnabled();
+});
+
 describe('a magic link', () => {
+    test('that is opened again says that the player is signed in', async () => {
+        await renderWelcome();
+        await requestMagicLink();
+        await openLatestLink();
+
+        await openLatestLink();
+
+        expect(screen.getByText('You’re already signed in')).toBeOnTheScreen();
+    });
+
     test('signs in and syncs the offline work', async () => {
         await renderWelcome({records: [{kind: 'list', body: LIST}]});
         await requestMagicLink();

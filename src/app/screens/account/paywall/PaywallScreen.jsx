@@ -35,7 +35,10 @@ const NOTICES_BY_OUTCOME = {
         title: 'Your payment is waiting for approval',
         detail: 'Premium unlocks as soon as the store confirms it.',
     },
-    nothingToRestore: {title: 'No subscription to restore', detail: 'This store account has no active subscription.'},
+    nothingToRestore: {
+        title: 'No subscription to restore',
+        detail: 'Subscribed on another device? Sign in under More.',
+    },
 };
 
 function FreeFeatures() {

@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
-import {buildItemRecord} from '../../../../../dev/testing/collectionItems';
-import {advanceTime, enterText, pressControl} from '../../../../../dev/testing/renderApp';
+import {buildItemRecord} from 'dev/testing/collectionItems';
+import {advanceTime, enterText, pressControl} from 'dev/testing/renderApp';
 import {listItemLabels, openCollection} from './support';
 
 const LAMPWRIGHT = buildItemRecord({warscrollId: 'lampwright', name: 'Lampwright', quantity: 1, stage: 'based'});

@@ -1,11 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import {formatPhotoUri} from 'core/collection';
-import {createFakePhotoFiles, createPickedPhoto} from '../../../../../dev/photos.fake';
-import {createMemoryServer} from '../../../../../dev/server/memoryServer';
-import {createFakeStorage} from '../../../../../dev/storage.fake';
-import {buildItemRecord} from '../../../../../dev/testing/collectionItems';
-import {advanceTime, pressControl} from '../../../../../dev/testing/renderApp';
-import {createSignedInPorts} from '../../../../../dev/testing/signedInPorts';
+import {createFakePhotoFiles, createPickedPhoto} from 'dev/photos.fake';
+import {createMemoryServer} from 'dev/server/memoryServer';
+import {createFakeStorage} from 'dev/storage.fake';
+import {buildItemRecord} from 'dev/testing/collectionItems';
+import {advanceTime, pressControl} from 'dev/testing/renderApp';
+import {createSignedInPorts} from 'dev/testing/signedInPorts';
 import {listItemLabels, openCollection} from './support';
 
 const PHOTO_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 1);

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {buildItemRecord} from '../../../../../dev/testing/collectionItems';
-import {pressControl, renderApp} from '../../../../../dev/testing/renderApp';
+import {buildItemRecord} from 'dev/testing/collectionItems';
+import {pressControl, renderApp} from 'dev/testing/renderApp';
 
 /**
  * Launches the app and opens the collection. By default the player is premium and owns ten primed Beacon Spears.
