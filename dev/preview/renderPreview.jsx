@@ -12,6 +12,9 @@ import {createFakeTokenStorage} from '../tokenStorage.fake';
 import {createBrowserDevice} from './browserDevice';
 import {choosePhoto} from './browserPhotos';
 
+// The interface benchmark times a launch from here.
+performance.mark('appLoaded');
+
 const parameters = new URLSearchParams(location.search);
 const fakesStorage = createAsyncStorage('warhost-fakes');
 

@@ -17,7 +17,8 @@ const NETWORK_MESSAGE_PATTERN = /^(Failed to load resource|WebSocket connection)
  * @property {import('@playwright/test').Page} [page] Another device. The default is the test's own page.
  */
 
-async function prepareDevice({records, preferences, premiumUntil}) {
+async function writeDeviceState(stateJson) {
+    const {records, preferences, premiumUntil} = JSON.parse(stateJson);
     const {services} = window;
     for (const [name, value] of Object.entries(preferences)) {
         await services.preferences.setPreference(name, value);
@@ -28,6 +29,22 @@ async function prepareDevice({records, preferences, premiumUntil}) {
     if (premiumUntil) {
         await services.billing.setExpiry(premiumUntil);
     }
+}
+
+/**
+ * Stores records, preferences and a subscription on a launched device.
+ *
+ * @param {import('@playwright/test').Page} page
+ * @param {Omit<LaunchOptions, 'page'>} options
+ * @returns {Promise<void>}
+ */
+export async function prepareDevice(page, {records = [], preferences, isPremium = false}) {
+    const premiumUntil = isPremium && new Date(Date.now() + MONTH_MS).toISOString();
+    // Playwright transfers one string much faster than thousands of objects.
+    await page.evaluate(
+        writeDeviceState,
+        JSON.stringify({records, preferences: {hasSeenWelcome: true, ...preferences}, premiumUntil}),
+    );
 }
 
 async function waitForLaunch(page) {
@@ -51,17 +68,13 @@ export const test = baseTest.extend({
     async launchApp({page: defaultPage, textScale, safeAreaInsets}, provideFixture) {
         const errors = [];
 
-        await provideFixture(async ({page = defaultPage, records = [], preferences = {}, isPremium = false} = {}) => {
+        await provideFixture(async ({page = defaultPage, preferences, ...options} = {}) => {
             collectErrors(page, errors);
             const session = await page.context().newCDPSession(page);
             await session.send('Emulation.setSafeAreaInsetsOverride', {insets: safeAreaInsets});
             await page.goto('/');
             await waitForLaunch(page);
-            await page.evaluate(prepareDevice, {
-                records,
-                preferences: {hasSeenWelcome: true, textScale, ...preferences},
-                premiumUntil: isPremium && new Date(Date.now() + MONTH_MS).toISOString(),
-            });
+            await prepareDevice(page, {...options, preferences: {textScale, ...preferences}});
             await relaunchApp(page);
         });
 
