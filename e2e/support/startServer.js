@@ -6,6 +6,11 @@ import {buildDevServer, buildServerEnvironment, createEmptyDatabase} from '../..
 import {startMailbox, startMailCatcher} from '../../dev/mailCatcher.js';
 import {API_PORT, API_URL, MAILBOX_PORT, PREVIEW_URL, SMTP_PORT} from './ports.js';
 
+// Binding first makes a second run on these ports fail before it drops the database of the first.
+const messages = [];
+await startMailCatcher(SMTP_PORT, (message) => messages.push(message));
+await startMailbox(MAILBOX_PORT, messages);
+
 const executable = buildDevServer();
 const environment = {
     ...process.env,
@@ -23,10 +28,6 @@ const environment = {
     MAINTENANCE_SCHEDULE: '*/2 * * * * *',
 };
 fs.rmSync(environment.PHOTO_DIRECTORY, {recursive: true, force: true});
-
-const messages = [];
-await startMailCatcher(SMTP_PORT, (message) => messages.push(message));
-await startMailbox(MAILBOX_PORT, messages);
 
 const server = spawn(executable, ['serve'], {env: environment, stdio: 'inherit'});
 server.on('exit', (exitCode) => process.exit(exitCode ?? 1));
