@@ -48,6 +48,7 @@ ul {
 
 .points strong {
     font: 600 2.5rem/1.3 var(--heading-font);
+    font-variant-numeric: lining-nums;
 }
 
 .over-limit {
@@ -166,6 +167,7 @@ section header {
 
 .regiment .unit:first-child h3 {
     font: 600 1.3125rem/1.15 var(--heading-font);
+    font-variant-numeric: lining-nums;
 }
 
 main .brand {

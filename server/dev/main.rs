@@ -28,8 +28,7 @@ use crate::{
     local_database::{CreateDatabaseArguments, create_database},
 };
 
-const DEFAULT_LOG_FILTER: &str =
-    "warn,sqlx::postgres::notice=error,warhost_server=info,dev_server=info";
+const DEFAULT_LOG_FILTER: &str = "warn,sqlx=error,warhost_server=info,dev_server=info";
 
 #[derive(Parser)]
 enum Command {

@@ -6,6 +6,7 @@
     <meta name="color-scheme" content="dark light">
     <title>{% block title %}{% endblock %} · Warhost</title>
     <link rel="icon" href="/assets/logo.svg">
+    <link rel="stylesheet" href="/assets/theme.css">
     <link rel="stylesheet" href="/assets/site.css">
     {%- block head %}{% endblock %}
 </head>

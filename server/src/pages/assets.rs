@@ -16,6 +16,7 @@ pub async fn get_asset(Path(file_name): Path<String>) -> ApiResult<impl IntoResp
 #[rustfmt::skip]
 fn find_asset(file_name: &str) -> Option<(&'static str, &'static [u8])> {
     Some(match file_name {
+        "theme.css" => ("text/css", include_bytes!("../../assets/theme.css")),
         "site.css" => ("text/css", include_bytes!("../../assets/site.css")),
         "shared-list.css" => ("text/css", include_bytes!("../../assets/shared-list.css")),
         "mailed-link.js" => ("text/javascript", include_bytes!("../../assets/mailed-link.js")),

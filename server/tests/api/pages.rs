@@ -29,7 +29,7 @@ async fn every_referenced_asset_is_served(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let asset_pattern = Regex::new(r"/assets/[\w.-]+").unwrap();
 
-    for path in PAGE_PATHS.into_iter().chain(["/assets/site.css"]) {
+    for path in PAGE_PATHS.into_iter().chain(["/assets/theme.css"]) {
         let response = app.anonymous.get(path).await;
         assert!(asset_pattern.is_match(response.text()), "{path}");
         for asset_path in asset_pattern.find_iter(response.text()) {
