@@ -35,12 +35,9 @@ export const DEFAULT_TARGET_MODIFIERS = {
 /** @typedef {typeof DEFAULT_ATTACKER_MODIFIERS} AttackerModifiers */
 /** @typedef {typeof DEFAULT_TARGET_MODIFIERS} TargetModifiers */
 
-function countShootingPenalties(attacker, {profile, modifiers}) {
-    if (!attacker.isRanged) {
-        return 0;
-    }
+function countHitPenalties(attacker, {profile, modifiers}) {
     const hasCover = modifiers.isInCover && !modifiers.hasCharged && !hasKeyword(profile, 'FLY');
-    return Number(hasCover) + Number(attacker.modifiers.isCoveringFire);
+    return modifiers.hit + Number(hasCover) + Number(attacker.isRanged && attacker.modifiers.isCoveringFire);
 }
 
 function countAntiBonuses({antiKeywords, hasAntiCharge}, {profile, modifiers}) {
@@ -63,7 +60,7 @@ export function sumModifiers(effects, attacker, target) {
     const penalties = target.modifiers;
     return {
         attacks: bonuses.attacks - penalties.attacks,
-        hit: bonuses.hit + Number(hasAllOutAttack) - penalties.hit - countShootingPenalties(attacker, target),
+        hit: bonuses.hit + Number(hasAllOutAttack) - countHitPenalties(attacker, target),
         wound: bonuses.wound - penalties.wound,
         rend: bonuses.rend + countAntiBonuses(effects, target) - penalties.rend,
         damage: bonuses.damage + Number(effects.hasChargeBonus && hasCharged) - penalties.damage,

@@ -107,7 +107,7 @@ test('penalties stop at rend 0, and at 1 attack and 1 damage', () => {
 
 test.each([
     ['a shooting attack', 5, {isRanged: true}],
-    ['a melee attack', 4, {isRanged: false}],
+    ['a melee attack', 5, {isRanged: false}],
     ['a target with Fly', 4, {isRanged: true, profile: {keywords: ['FLY']}}],
     ['a target that charged', 4, {isRanged: true, targetModifiers: {isInCover: true, hasCharged: true}}],
 ])('cover with %s gives hit %i', (_, expected, options) => {

@@ -57,14 +57,14 @@ function listAttackerChips(modifiers, {availableWeapons, isRanged}) {
     ];
 }
 
-function listTargetChips(modifiers, {availableWeapons, isRanged}) {
+function listTargetChips(modifiers, {availableWeapons}) {
     const {createFlagChip, createChoiceChip, createNumberChip} = createChipFactory('target', modifiers);
     const {grantedWard} = modifiers;
     return [
         createFlagChip('Target charged', 'hasCharged', {
             isCommon: availableWeapons.some(({effects}) => effects.hasAntiCharge),
         }),
-        isRanged && createFlagChip('In cover', 'isInCover'),
+        createFlagChip('In cover', 'isInCover'),
         createFlagChip('All-out Defence', 'hasAllOutDefence'),
         createNumberChip(1, 'save'),
         createNumberChip(-1, 'hit'),
