@@ -1,7 +1,8 @@
 import clamp from 'lodash/clamp.js';
-import {createRollDistribution} from './dice.js';
+import {createRollDistribution, parseDice, splitRolls} from './dice.js';
 import {
     compoundDistribution,
+    convolveDistributions,
     createBernoulli,
     createConstant,
     mixDistributions,
@@ -14,8 +15,7 @@ import {
  * The independent rolls of one weapon. A damage instance is an unsaved wound or a mortal critical hit.
  *
  * @typedef {object} WeaponRolls
- * @property {number} modelCount
- * @property {Distribution} attacksPerModel
+ * @property {import('./dice.js').RollTerm[]} attackTerms They sum to the attacks of all the weapon's models.
  * @property {Distribution} instancesPerAttack
  * @property {Distribution} damagePerInstance After ward rolls.
  */
@@ -86,10 +86,9 @@ function countInstancesPerAttack(weapon, modifiers, save) {
  * @returns {WeaponRolls}
  */
 export function createWeaponRolls(weapon, modifiers, {save, wardSave}) {
-    const damageRoll = createRollDistribution(weapon.damage);
+    const damageRoll = createRollDistribution(parseDice(weapon.damage));
     return {
-        modelCount: weapon.modelCount,
-        attacksPerModel: createRollDistribution(weapon.attacks),
+        attackTerms: splitRolls(parseDice(weapon.attacks), weapon.modelCount),
         instancesPerAttack: countInstancesPerAttack(weapon, weapon.modifiers ?? modifiers, save),
         damagePerInstance: wardSave
             ? compoundDistribution(damageRoll, createBernoulli(1 - getSuccessProbability(wardSave)))
@@ -104,6 +103,8 @@ export function createWeaponRolls(weapon, modifiers, {save, wardSave}) {
  * @param {Distribution} quantityPerAttack
  * @returns {Distribution}
  */
-export function sumOverAttacks({modelCount, attacksPerModel}, quantityPerAttack) {
-    return repeatDistribution(compoundDistribution(attacksPerModel, quantityPerAttack), modelCount);
+export function sumOverAttacks({attackTerms}, quantityPerAttack) {
+    return attackTerms
+        .map(({roll, count}) => repeatDistribution(compoundDistribution(roll, quantityPerAttack), count))
+        .reduce(convolveDistributions);
 }

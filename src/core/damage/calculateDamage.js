@@ -67,9 +67,8 @@ function createInputRolls({weapons, modifiers = NO_MODIFIERS, target}) {
 function sumMeanDamage(weaponRolls) {
     return sumBy(
         weaponRolls,
-        ({modelCount, attacksPerModel, instancesPerAttack, damagePerInstance}) =>
-            modelCount *
-            calculateMean(attacksPerModel) *
+        ({attackTerms, instancesPerAttack, damagePerInstance}) =>
+            sumBy(attackTerms, ({roll, count}) => count * calculateMean(roll)) *
             calculateMean(instancesPerAttack) *
             calculateMean(damagePerInstance),
     );

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp.js';
 import {createConstant, mixDistributions, repeatDistribution} from './distribution.js';
 
 /**
@@ -5,6 +6,8 @@ import {createConstant, mixDistributions, repeatDistribution} from './distributi
  *
  * @typedef {{dieCount: number, sideCount: number, constant: number}} Dice
  */
+
+/** @typedef {{roll: import('./distribution.js').Distribution, count: number}} RollTerm The sum of `count` rolls. */
 
 const INTEGER_PATTERN = /^\d+$/;
 const DICE_PATTERN = /^([1-9]\d*)?\s*D([36])(?:\s*([+-])\s*(\d+))?$/i;
@@ -78,19 +81,38 @@ export function getMaxRoll(expression) {
     return dieCount === 0 ? constant : Math.max(1, dieCount * sideCount + constant);
 }
 
+function createDieDistribution(sideCount) {
+    return {minValue: 1, probabilities: new Array(sideCount).fill(1 / sideCount)};
+}
+
 /**
  * Returns the distribution of a characteristic's result.
  *
- * @param {string} expression
+ * @param {Dice} dice
  * @returns {import('./distribution.js').Distribution}
  */
-export function createRollDistribution(expression) {
-    const {dieCount, sideCount, constant} = parseDice(expression);
+export function createRollDistribution({dieCount, sideCount, constant}) {
     if (dieCount === 0) {
         return createConstant(constant);
     }
-    const die = {minValue: 1, probabilities: new Array(sideCount).fill(1 / sideCount)};
-    const {minValue, probabilities} = repeatDistribution(die, dieCount);
+    const {minValue, probabilities} = repeatDistribution(createDieDistribution(sideCount), dieCount);
     const results = probabilities.map((_, index) => createConstant(Math.max(1, minValue + index + constant)));
     return mixDistributions(results, probabilities);
+}
+
+/**
+ * Divides the total of `rollCount` rolls of `dice` into independent terms that each have few possible results.
+ *
+ * @param {Dice} dice
+ * @param {number} rollCount
+ * @returns {RollTerm[]}
+ */
+export function splitRolls(dice, rollCount) {
+    // A negative constant keeps enough dice that the minimum result of 1 has the same effect as on the whole roll.
+    const keptDieCount = clamp(1 - dice.constant, 0, dice.dieCount);
+    const keptTerm = {roll: createRollDistribution({...dice, dieCount: keptDieCount}), count: rollCount};
+    const separateDieCount = rollCount * (dice.dieCount - keptDieCount);
+    return separateDieCount === 0
+        ? [keptTerm]
+        : [keptTerm, {roll: createDieDistribution(dice.sideCount), count: separateDieCount}];
 }

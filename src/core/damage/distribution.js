@@ -1,4 +1,5 @@
 import sum from 'lodash/sum.js';
+import {convolveByTransform} from './fourier.js';
 
 /**
  * The distribution of a non-negative integer: `probabilities[index]` is the probability of `minValue + index`.
@@ -8,6 +9,9 @@ import sum from 'lodash/sum.js';
 
 /** Tail probabilities below this are dropped. They are smaller than the rounding error of a sum near 1. */
 const NEGLIGIBLE_PROBABILITY = 1e-16;
+
+/** When both distributions have this many values, a Fourier transform is faster than multiplying every pair. */
+const MIN_TRANSFORM_LENGTH = 100;
 
 /**
  * Returns an array of zeros in which to accumulate probabilities.
@@ -102,6 +106,9 @@ export function convolveDistributions(first, second) {
     const {probabilities: left} = first;
     const {probabilities: right} = second;
     const rightLength = right.length;
+    if (Math.min(left.length, rightLength) >= MIN_TRANSFORM_LENGTH) {
+        return createDistribution(first.minValue + second.minValue, convolveByTransform(left, right));
+    }
     const sums = createZeros(left.length + rightLength - 1);
     for (let leftIndex = 0; leftIndex < left.length; leftIndex++) {
         const weight = left[leftIndex];
@@ -115,8 +122,12 @@ export function convolveDistributions(first, second) {
 }
 
 /** Convolves a distribution with itself. Each pair of different values occurs in two orders, which halves the work. */
-function convolveWithSelf({minValue, probabilities}) {
+function convolveWithSelf(distribution) {
+    const {minValue, probabilities} = distribution;
     const {length} = probabilities;
+    if (length >= MIN_TRANSFORM_LENGTH) {
+        return convolveDistributions(distribution, distribution);
+    }
     const sums = createZeros(2 * length - 1);
     for (let index = 0; index < length; index++) {
         const pairWeight = 2 * probabilities[index];

@@ -1,5 +1,5 @@
 /** Within this of 1, a sum of probabilities is certain and differs only by rounding. */
-const CERTAINTY_TOLERANCE = 1e-12;
+const CERTAINTY_TOLERANCE = 1e-10;
 
 /**
  * Returns a whole percentage. An outcome that is possible never reads 0%, and one that can fail never reads 100%.

@@ -1,5 +1,5 @@
 import sum from 'lodash/sum.js';
-import {calculateDamage} from '../index.js';
+import {calculateDamage, formatProbability} from '../index.js';
 
 const WEAPON = {modelCount: 1, attacks: '10', hit: 3, wound: 4, rend: 1, damage: '1', crit: null, critThreshold: 6};
 const TARGET = {save: 4, wardSave: null, health: 1, modelCount: 20};
@@ -45,6 +45,18 @@ test('the distribution of 1,000 attacks has the analytic mean', () => {
     );
 
     expect(sum(distribution.map((probability, damage) => probability * damage))).toBeCloseTo(meanDamage, 7);
+});
+
+test.each(['20', '60', '1000'])('%s attacks of damage 15 can total only multiples of 15', (attacks) => {
+    const {distribution} = calculateOneWeapon({attacks, damage: '15'});
+
+    expect(distribution.filter((probability, damage) => probability !== 0 && damage % 15 !== 0)).toEqual([]);
+});
+
+test('the largest attack has a 100% chance to destroy a small unit', () => {
+    const result = calculateOneWeapon({modelCount: 8, attacks: '20D6', damage: '15', crit: 'twoHits'}, {wardSave: 6});
+
+    expect(formatProbability(result.destroyProbabilityWithCarryOver)).toBe('100%');
 });
 
 test('dice that can exceed 1,000 attacks are refused', () => {

@@ -1,4 +1,6 @@
 import fc from 'fast-check';
+import {createRollDistribution, splitRolls} from '../dice.js';
+import {convolveDistributions, repeatDistribution} from '../distribution.js';
 import {findDiceError, formatDice, modifyDice, parseDice} from '../index.js';
 
 test('parseDice reverses formatDice', () => {
@@ -46,3 +48,18 @@ test.each([
 ])('findDiceError(%s, %s) is %s', (characteristic, text, expected) => {
     expect(findDiceError(characteristic, text)).toBe(expected);
 });
+
+test.each(['4', '3D6', '2D6+1', 'D3-2', '2D3-3', '5D3-3'])(
+    'the terms of splitRolls(%s, 2) sum to two rolls',
+    (text) => {
+        const dice = parseDice(text);
+        const {minValue, probabilities} = repeatDistribution(createRollDistribution(dice), 2);
+
+        const terms = splitRolls(dice, 2).map(({roll, count}) => repeatDistribution(roll, count));
+
+        expect(terms.reduce(convolveDistributions)).toEqual({
+            minValue,
+            probabilities: probabilities.map((probability) => expect.closeTo(probability, 14)),
+        });
+    },
+);
