@@ -6,6 +6,9 @@ pub enum CompileError {
     #[error("cannot read {path}: {cause}")]
     Read { path: String, cause: io::Error },
 
+    #[error("{path} contains no .gst or .cat file; subdirectories are not read")]
+    NoRulesFiles { path: String },
+
     #[error("the rules source exceeds the limit of {limit} {unit}")]
     SourceTooLarge { limit: u64, unit: &'static str },
 

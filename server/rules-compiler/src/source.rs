@@ -33,21 +33,27 @@ pub fn read_source(path: &Path) -> Result<SourceFiles> {
     if path.is_dir() {
         return read_directory(path);
     }
-    read_archive(File::open(path).map_err(|cause| build_read_error(path, cause))?)
+    let file = File::open(path).map_err(|cause| build_read_error(path, cause))?;
+    inflate_archive(file, &format!("{} as a .tar.gz archive", path.display()))
 }
 
 /// Reads a `.tar.gz` stream in memory, inflating at most [`MAX_SOURCE_BYTES`].
 pub fn read_archive(reader: impl Read) -> Result<SourceFiles> {
+    inflate_archive(reader, "the .tar.gz archive")
+}
+
+/// `label` names the archive in an error.
+fn inflate_archive(reader: impl Read, label: &str) -> Result<SourceFiles> {
     let mut inflated = GzDecoder::new(reader).take(MAX_SOURCE_BYTES + 1);
-    let result = read_tar(&mut inflated);
+    let result = read_tar(&mut inflated, label);
     if inflated.limit() == 0 {
         return Err(build_size_error());
     }
     result
 }
 
-fn read_tar(mut reader: impl Read) -> Result<SourceFiles> {
-    let to_error = |cause| build_read_error(Path::new("the .tar.gz archive"), cause);
+fn read_tar(mut reader: impl Read, label: &str) -> Result<SourceFiles> {
+    let to_error = |cause| build_read_error(Path::new(label), cause);
     let mut source = SourceFiles::default();
     let mut archive = tar::Archive::new(&mut reader);
     for entry in archive.entries().map_err(to_error)? {
@@ -76,6 +82,10 @@ fn read_directory(directory: &Path) -> Result<SourceFiles> {
             let modified_at = DateTime::<Utc>::from(metadata.modified().map_err(to_error)?);
             source.add_file(&path, metadata.len(), modified_at.trunc_subsecs(0), file)?;
         }
+    }
+    if source.files.is_empty() {
+        let path = directory.display().to_string();
+        return Err(CompileError::NoRulesFiles { path });
     }
     Ok(source)
 }

@@ -32,6 +32,7 @@ pub fn parse_source(source: &SourceFiles, is_excluded: fn(&str) -> bool) -> Resu
     for file in files {
         roots.extend(parser.parse_file(file, is_excluded)?);
     }
+    reject_duplicate_files(&roots)?;
     for (id, location) in &parser.references {
         if !parser.defined_ids.contains(id) {
             parser
@@ -45,6 +46,18 @@ pub fn parse_source(source: &SourceFiles, is_excluded: fn(&str) -> bool) -> Resu
         defined_ids: parser.defined_ids,
         warnings: parser.warnings,
     })
+}
+
+/// Of two revisions of one file, such as `A.cat` and `A (1).cat`, the older could otherwise win.
+fn reject_duplicate_files(roots: &[Element]) -> Result<()> {
+    let mut file_names_by_id = HashMap::new();
+    for root in roots {
+        if let Some(file_name) = file_names_by_id.insert(root.id, &root.location.file_name) {
+            let message = format!("has the same id as {file_name}; remove one of the two files");
+            return Err(root.location.build_error(message));
+        }
+    }
+    Ok(())
 }
 
 #[derive(Default)]

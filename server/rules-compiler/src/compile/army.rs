@@ -11,7 +11,7 @@ use super::regiment_options::assign_regiment_options;
 use super::rule_text::read_rules;
 use super::text::{clean_name, has_legends_suffix};
 use super::unit::{Unit, read_unit};
-use super::warscroll::get_warscroll_kind;
+use super::warscroll::{get_warscroll_kind, list_with_manifestations};
 use crate::battlescribe::{ElementKind, Entry};
 use crate::error::Result;
 use crate::snapshot::{Army, ArmyOption, ArmyOptionKind, RuleText, WarscrollKind};
@@ -36,9 +36,11 @@ pub fn compile_army<'a>(
     list_rules.assign_exclusions(&mut units);
     list_rules.assign_general_priority(&mut units);
     let mut collector = collect_options(game, catalogue, &mut units)?;
-    collector
-        .warscroll_entries
-        .extend(units.iter().map(|unit| unit.entry));
+    collector.warscroll_entries.extend(
+        units
+            .iter()
+            .flat_map(|unit| list_with_manifestations(unit.entry)),
+    );
 
     let full_name = clean_name(catalogue.name());
     let renown_names = full_name.split_once(" - ");

@@ -33,7 +33,7 @@ struct Emblem {
 /// An army and the index of its faction.
 type Owner<'r, 'a> = (usize, &'r CompiledArmy<'a>);
 
-/// `renown_members` are the units of all Regiments of Renown.
+/// `renown_members` are the units of all Regiments of Renown, and their manifestations.
 pub fn partition_content<'a>(
     game: &Game<'a>,
     armies: &[CompiledArmy<'a>],

@@ -22,6 +22,7 @@ use self::army::compile_army;
 use self::game::Game;
 use self::regiments_of_renown::compile_regiments_of_renown;
 use self::text::clean_name;
+use self::warscroll::list_with_manifestations;
 use crate::battlescribe::{Database, ElementKind, parse_source};
 use crate::check::check_snapshot;
 use crate::corrections::{Correction, correct_content, load_corrections};
@@ -92,7 +93,7 @@ fn compile_content(
     let renown_members: Vec<_> = regiments
         .iter()
         .flat_map(|compiled| &compiled.member_entries)
-        .copied()
+        .flat_map(|&member| list_with_manifestations(member))
         .collect();
     let partition = factions::partition_content(game, &armies, &renown_members)?;
 

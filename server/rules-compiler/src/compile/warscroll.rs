@@ -93,6 +93,14 @@ pub fn get_warscroll_kind(unit: Entry) -> WarscrollKind {
     }
 }
 
+/// Returns `unit` and the manifestations that its own abilities summon, which its link contains.
+pub fn list_with_manifestations(unit: Entry<'_>) -> impl Iterator<Item = Entry<'_>> {
+    let manifestations = unit
+        .children_of_kind(ElementKind::Unit)
+        .filter(|&child| get_warscroll_kind(child) == WarscrollKind::Manifestation);
+    iter::once(unit).chain(manifestations)
+}
+
 /// Returns the upper-case categories. The others exist only to encode regiment options.
 pub fn list_keywords(unit: Entry) -> Vec<String> {
     unit.categories()

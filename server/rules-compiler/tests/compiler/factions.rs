@@ -83,6 +83,22 @@ fn shares_an_option_that_two_factions_offer() {
 }
 
 #[test]
+fn includes_the_manifestation_that_a_unit_summons() {
+    let profile = create_profile("Manifestation", "Wisp", &[("Banishment", "7+")]);
+    let captain = create_captain().with_link_part(create_entry("unit", "Wisp", &[profile]));
+
+    let snapshot = compile_catalogues(&[create_catalogue(FACTION, &[captain], &[])]).snapshot;
+
+    let warscrolls = snapshot.factions[0].warscrolls.iter();
+    assert_eq!(
+        warscrolls
+            .map(|warscroll| &warscroll.name)
+            .collect::<Vec<_>>(),
+        ["Captain", "Wisp"]
+    );
+}
+
+#[test]
 fn takes_the_most_common_grand_alliance() {
     let units = [
         create_captain(),

@@ -129,6 +129,18 @@ fn rejects_a_source_without_a_game_system() {
 }
 
 #[test]
+fn names_both_copies_of_a_catalogue() {
+    let copy = SourceFile {
+        name: "Marsh Watch (1).cat".to_owned(),
+        ..create_valid_catalogue()
+    };
+
+    let error = get_error(&create_source(&[create_valid_catalogue(), copy]));
+
+    assert!(error.starts_with("Marsh Watch.cat:") && error.contains("Marsh Watch (1).cat"));
+}
+
+#[test]
 fn warns_about_a_condition_on_an_undefined_id() {
     let captain = create_captain().with_link_part(hide_when(&[test_instance("self", "Eels")]));
 

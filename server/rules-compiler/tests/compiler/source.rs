@@ -1,4 +1,4 @@
-use std::fs::File;
+use std::fs::{self, File};
 use std::io::{Read, Write};
 
 use flate2::Compression;
@@ -121,4 +121,36 @@ fn rejects_too_many_files() {
         read_archive(&archive[..]),
         Err(CompileError::SourceTooLarge { .. })
     ));
+}
+
+#[test]
+fn names_a_file_that_is_not_an_archive() {
+    let error = read_source(&get_fixture_directory().join("Marsh Watch.cat")).unwrap_err();
+
+    assert!(
+        error
+            .to_string()
+            .contains("Marsh Watch.cat as a .tar.gz archive")
+    );
+}
+
+#[test]
+fn names_a_directory_without_rules_files() {
+    let directory = tempfile::tempdir().unwrap();
+
+    let error = read_source(directory.path()).unwrap_err();
+
+    let expected = format!("{} contains no .gst", directory.path().display());
+    assert!(error.to_string().starts_with(&expected));
+}
+
+#[test]
+fn reads_only_the_rules_files_of_a_directory() {
+    let directory = tempfile::tempdir().unwrap();
+    fs::create_dir(directory.path().join(".git")).unwrap();
+    for name in ["A.cat", "._A.cat", ".git/B.cat"] {
+        fs::write(directory.path().join(name), "<a/>").unwrap();
+    }
+
+    assert_eq!(read_source(directory.path()).unwrap().files.len(), 1);
 }
