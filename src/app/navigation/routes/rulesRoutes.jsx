@@ -1,10 +1,10 @@
 import {useCallback, useMemo} from 'react';
-import {FactionScreen} from 'app/screens/rules/FactionScreen/FactionScreen';
+import {FactionScreen} from 'app/screens/rules/faction/FactionScreen';
 import {GlossaryScreen} from 'app/screens/rules/reference/GlossaryScreen';
 import {QuickReferenceScreen} from 'app/screens/rules/reference/QuickReferenceScreen';
 import {SeasonScreen} from 'app/screens/rules/reference/SeasonScreen';
-import {RulesScreen} from 'app/screens/rules/RulesScreen/RulesScreen';
-import {WarscrollScreen} from 'app/screens/rules/WarscrollScreen/WarscrollScreen';
+import {RulesScreen} from 'app/screens/rules/tab/RulesScreen';
+import {WarscrollScreen} from 'app/screens/rules/warscroll/WarscrollScreen';
 import {openTab} from '../tabs';
 
 const ROUTE_NAMES_BY_LINK_TYPE = {faction: 'Faction', warscroll: 'Warscroll'};

@@ -7,7 +7,7 @@ import {ServicesContext} from 'app/providers/ServicesContext';
 import {advanceTime} from 'dev/testing/renderApp';
 import {SAMPLE_SNAPSHOT} from 'dev/testing/sampleRules';
 import {createTestPorts} from 'dev/testing/testPorts';
-import {WarscrollScreen} from '../WarscrollScreen/WarscrollScreen';
+import {WarscrollScreen} from '../warscroll/WarscrollScreen';
 
 /** The corpus tests set `SNAPSHOT_FILE` to run this file on the community data. */
 const {SNAPSHOT_FILE} = process.env;
