@@ -73,6 +73,16 @@ test('moving only some models splits the item', async () => {
     expect(listItemLabels()).toEqual(['Beacon Spears, 1 miniature, Primed', 'Beacon Spears, 9 miniatures, Painted']);
 });
 
+test('closing asks before it discards a changed stage', async () => {
+    await openCollection();
+    await pressControl(/^Beacon Spears, /);
+    await pressControl('Painted', 'radio');
+
+    await pressControl('Close');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('two items at the same stage can be merged', async () => {
     await openCollection({records: [buildItemRecord({quantity: 4}), buildItemRecord({quantity: 6})]});
 

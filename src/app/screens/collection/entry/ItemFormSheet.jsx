@@ -1,5 +1,6 @@
+import isMatch from 'lodash/isMatch.js';
 import Merge from 'lucide-react-native/icons/merge';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {MAX_ITEM_NAME_LENGTH, MAX_ITEM_QUANTITY, mergeItems} from 'core/collection';
 import {
     BottomSheet,
@@ -44,11 +45,13 @@ export function ItemFormSheet({item, onSave, onClose, isNew = false, deleteButto
     const [hasSubmitted, setHasSubmitted] = useState(false);
     const [isConfirmingClose, setIsConfirmingClose] = useState(false);
 
+    const nameInputRef = useRef(null);
     const draft = {...item, ...changes};
     const name = draft.name.trim();
     const isTyped = !item.warscrollId;
     const canSplit = !isNew && draft.stage !== item.stage && draft.quantity > 1;
     const canMerge = Boolean(mergeableItem && !pickedPhotoUri && mergeItems(draft, mergeableItem));
+    const hasChanges = !isMatch(item, changes) || pickedPhotoUri !== null;
     const changeFields = (fields) => setChanges((currentChanges) => ({...currentChanges, ...fields}));
 
     function removePhoto() {
@@ -60,6 +63,9 @@ export function ItemFormSheet({item, onSave, onClose, isNew = false, deleteButto
         setHasSubmitted(true);
         if (name) {
             onSave({item: {...draft, name}, changes: {...changes, name}, movedCount, pickedPhotoUri, shouldMerge});
+        } else {
+            // Focus scrolls the input and its error into view.
+            nameInputRef.current.focus();
         }
     }
 
@@ -78,10 +84,11 @@ export function ItemFormSheet({item, onSave, onClose, isNew = false, deleteButto
                         />
                     </>
                 }
-                onClose={name !== item.name || pickedPhotoUri ? () => setIsConfirmingClose(true) : onClose}>
+                onClose={hasChanges ? () => setIsConfirmingClose(true) : onClose}>
                 {children}
                 {isTyped && (
                     <TextInputField
+                        ref={nameInputRef}
                         label="Name"
                         placeholder="Objective markers"
                         value={draft.name}
