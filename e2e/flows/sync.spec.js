@@ -68,3 +68,22 @@ test('an offline edit that loses a conflict reaches both devices as “Other ver
         await expect(findText(devicePage, 'This list was changed on two devices')).toBeVisible();
     }
 });
+
+test('an edit that was unsent at sign-out reaches the other device after the next sign-in', async ({
+    page,
+    otherPage,
+}) => {
+    const {email} = await page.evaluate(() => window.services.session.getValue().user);
+    await page.context().setOffline(true);
+    await renameList(page, 'Named on the train');
+    await tapControl(page, 'More', 'tab');
+    await tapControl(page, 'Sign out');
+    await expect(findText(page, '1 change not synced yet')).toBeVisible();
+    await tapControl(page, 'Sign out');
+    await expect(findText(page, 'Sign in to sync')).toBeVisible();
+
+    await page.context().setOffline(false);
+    await signInDevice(page, email);
+
+    await expect(findText(otherPage, 'Named on the train')).toBeVisible();
+});

@@ -88,13 +88,11 @@ test('more with an account', async ({page, context, launchApp}, {project}) => {
     await tapControl(page, 'Back');
     await context.setOffline(true);
     await page.evaluate(() =>
-        window.services.records.activeStore
-            .getValue()
-            .saveRecord({
-                id: crypto.randomUUID(),
-                kind: 'collectionItem',
-                body: {name: 'Pactlord', stage: 'sprue', quantity: 1},
-            }),
+        window.services.records.activeStore.getValue().saveRecord({
+            id: crypto.randomUUID(),
+            kind: 'collectionItem',
+            body: {name: 'Pactlord', stage: 'sprue', quantity: 1},
+        }),
     );
     await tapControl(page, 'Sign out');
     await captureScreen(page, 'sign-out');
@@ -146,6 +144,8 @@ test('paywall', async ({page, launchApp}) => {
     await tapControl(page, 'More', 'tab');
     await tapControl(page, 'Subscribe');
     await captureWhenShown(page, '£1.99', 'paywall');
+    await tapControl(page, 'Restore purchases');
+    await captureWhenShown(page, 'No subscription to restore', 'paywall-nothing-to-restore');
     await page.evaluate(() => window.services.billing.setOutcome('fail'));
     await tapControl(page, 'Subscribe');
     await captureWhenShown(page, 'The store didn’t answer', 'paywall-error');

@@ -46,6 +46,15 @@ function NewPasswordField({form, ref}) {
     );
 }
 
+function SavePasswordAction({form}) {
+    return (
+        <>
+            <FailureNotice error={form.failure} />
+            <Button label="Save password" isBusy={form.activeActionName === 'password'} onPress={form.savePassword} />
+        </>
+    );
+}
+
 /**
  * Sets a password after a magic link, when the server needs no current one.
  *
@@ -58,12 +67,7 @@ export function NewPasswordScreen({onSaved, onBack}) {
         <FormScreen icon={KeyRound} title="Choose a password" message={SIGN_OUT_MESSAGE} onBack={onBack}>
             <NewPasswordField form={form} />
             <FormActions>
-                <FailureNotice error={form.failure} />
-                <Button
-                    label="Save password"
-                    isBusy={form.activeActionName === 'password'}
-                    onPress={form.savePassword}
-                />
+                <SavePasswordAction form={form} />
             </FormActions>
         </FormScreen>
     );
@@ -97,12 +101,7 @@ export function ChangePasswordScreen({onBack, ...formProps}) {
             />
             <NewPasswordField form={form} ref={newPasswordInputRef} />
             <FormActions>
-                <FailureNotice error={form.failure} />
-                <Button
-                    label="Save password"
-                    isBusy={form.activeActionName === 'password'}
-                    onPress={form.savePassword}
-                />
+                <SavePasswordAction form={form} />
                 <Button
                     label="Forgot your password?"
                     variant="text"

@@ -16,8 +16,7 @@ const TEXTS_BY_SESSION_STATUS = {
     },
     expired: {
         title: 'Clear this phone?',
-        message:
-            'This phone will be cleared of all its lists, games and collection, unsent changes included. This can’t be undone.',
+        message: 'All its lists, games and collection go, unsent changes included. This can’t be undone.',
         confirmLabel: 'Clear this phone only',
     },
     signedOut: {
@@ -65,7 +64,7 @@ function DeletionSheet({onSignIn, onClose}) {
                 <Notice
                     tone="warning"
                     title="Your account won’t be erased"
-                    detail="To erase it too, sign in again first."
+                    detail="Sign in to erase it."
                     actionLabel="Sign in"
                     onAction={onSignIn}
                 />
@@ -74,7 +73,7 @@ function DeletionSheet({onSignIn, onClose}) {
                 <Notice
                     tone="warning"
                     title="This doesn’t cancel Premium"
-                    detail="Billing continues until you cancel in your store account."
+                    detail="Billing continues until you cancel it."
                     actionLabel="Manage"
                     onAction={openSubscriptionSettings}
                 />

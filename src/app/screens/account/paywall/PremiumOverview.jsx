@@ -46,7 +46,7 @@ export function PremiumOverview({isCompact}) {
                     Warhost Premium
                 </Text>
                 <Text color="textSecondary" align="center">
-                    For the hobby between the battles.
+                    {isCompact ? 'The rules are always free.' : 'For the hobby between the battles.'}
                 </Text>
             </View>
             <Card>
