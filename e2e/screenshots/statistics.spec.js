@@ -67,6 +67,9 @@ test('statistics of 200 games', async ({page, launchApp}) => {
 test('statistics of 5 games, and the filters', async ({page, launchApp}) => {
     await openStatistics(page, launchApp, createHistoryRecords(5));
     await captureScreen(page, 'statistics-5-games');
+    await tapControl(page, /^5 games:/);
+    await captureScreen(page, 'game-selection');
+    await tapControl(page, 'Back');
     await captureSection(page, /^What/, 'statistics-5-games-findings');
     await tapControl(page, 'Filter games');
     await tapControl(page, /^Your faction/);
@@ -87,6 +90,9 @@ test('statistics of 1 game with long names', async ({page, launchApp}) => {
     await openStatistics(page, launchApp, [createRecord('game', {...game, result: 'win'})]);
     await captureScreen(page, 'statistics-1-game');
     await capturePanel(page, 'Records', 'statistics-long-names');
+    await findText(page, LONG_NAME).click();
+    await captureScreen(page, 'game-selection-long-names');
+    await tapControl(page, 'Back');
     await capturePanel(page, 'Decisions', 'statistics-1-game-decisions');
 });
 

@@ -31,6 +31,7 @@ import {countAchievedTactics, countCardSlots, listAchievedRounds, UNNAMED_TACTIC
  *     seasonId: string | null,
  *     maxScore: number | null,
  *     firstSides: Array<import('./sides.js').Side | null>,
+ *     isLastRoundIncomplete: boolean,
  *     stageNames: string[],
  *     tacticNames: string[],
  *     me: SideSummary,
@@ -39,10 +40,19 @@ import {countAchievedTactics, countCardSlots, listAchievedRounds, UNNAMED_TACTIC
  */
 
 /** Increment when the shape or meaning of a game summary changes. */
-export const GAME_SUMMARY_FORMAT = 2;
+export const GAME_SUMMARY_FORMAT = 3;
+
+function summarizeCards(state, side) {
+    return state.game.armies[side].cards.flatMap((card, slotIndex) => {
+        if (!card) {
+            return [];
+        }
+        const achievedRounds = listAchievedRounds(state, {side, slotIndex}).slice(0, card.tactics.length);
+        return [{id: card.id, name: card.name, achievedRounds}];
+    });
+}
 
 function summarizeSide(state, playedRounds, side) {
-    const {cards, dropCount} = state.game.armies[side];
     return {
         score: state.scores[side],
         objectivePoints: playedRounds.map(({turns}) => turns[side].objectivePoints),
@@ -50,18 +60,8 @@ function summarizeSide(state, playedRounds, side) {
         tacticCount: sumBy(playedRounds, ({turns}) => countAchievedTactics(turns[side])),
         seizedRounds: playedRounds.filter(({seizingSide}) => seizingSide === side).map(({round}) => round),
         declinedRounds: playedRounds.filter(({decliningSide}) => decliningSide === side).map(({round}) => round),
-        dropCount: dropCount || null,
-        cards: cards.flatMap((card, slotIndex) =>
-            card
-                ? [
-                      {
-                          id: card.id,
-                          name: card.name,
-                          achievedRounds: listAchievedRounds(state, {side, slotIndex}).slice(0, card.tactics.length),
-                      },
-                  ]
-                : [],
-        ),
+        dropCount: state.game.armies[side].dropCount || null,
+        cards: summarizeCards(state, side),
     };
 }
 
@@ -70,6 +70,12 @@ function calculateMaxScore(game) {
     return game.rounds === game.season?.roundCount
         ? game.season.maxScore
         : calculateReachableScore(deriveGameState({...game, currentRound: 1, events: []}), 'me');
+}
+
+/** Only a game that was scored turn by turn shows whether its last round had both turns. */
+function isLastRoundIncomplete(playedRounds) {
+    const endedTurnCounts = playedRounds.map(({turns}) => SIDES.filter((side) => turns[side].isEnded).length);
+    return endedTurnCounts.some((count) => count > 0) && endedTurnCounts.at(-1) < SIDES.length;
 }
 
 function listTacticNames({game, rounds}) {
@@ -112,6 +118,7 @@ export function summarizeGame(game) {
         seasonId: game.season?.id ?? null,
         maxScore: calculateMaxScore(game),
         firstSides: playedRounds.map(({firstSide, prioritySide}) => firstSide ?? prioritySide),
+        isLastRoundIncomplete: isLastRoundIncomplete(playedRounds),
         stageNames: game.season?.stageNames ?? [],
         tacticNames: listTacticNames(state),
         ...mapSides((side) => summarizeSide(state, playedRounds, side)),

@@ -10,7 +10,7 @@ import {groupItems} from './grouping.js';
 /** @typedef {{objectivePoints: number, tacticPoints: number}} MeanPoints */
 
 /**
- * Means over the tracked games that reached one round.
+ * Means over the tracked games that completed one round.
  *
  * @typedef {object} RoundFigures
  * @property {number} round
@@ -55,8 +55,13 @@ function summarizeRound(games, roundIndex) {
     };
 }
 
+/** A round in which only one side had its turn would count as a round in which the other scored nothing. */
+function countCompleteRounds({me, isLastRoundIncomplete}) {
+    return me.objectivePoints.length - (isLastRoundIncomplete ? 1 : 0);
+}
+
 function summarizeRounds(games) {
-    return times(MAX_ROUND_COUNT, (index) => games.filter(({me}) => index < me.objectivePoints.length))
+    return times(MAX_ROUND_COUNT, (index) => games.filter((game) => index < countCompleteRounds(game)))
         .filter((roundGames) => roundGames.length > 0)
         .map(summarizeRound);
 }

@@ -39,12 +39,14 @@ function summarizeCard(key, uses) {
 
 /**
  * Returns how often, and in which round, the player completed each stage of each tactic card, most played card first.
+ * A manual entry can have its list's cards but has no stages, and is excluded.
  *
  * @param {import('./selection.js').CountedGame[]} games Oldest first.
  * @returns {CardFigures[]}
  */
 export function calculateCardFigures(games) {
-    const uses = games.flatMap((game) => game.me.cards.map((card) => ({game, card})));
+    const trackedGames = games.filter(({isManualEntry}) => !isManualEntry);
+    const uses = trackedGames.flatMap((game) => game.me.cards.map((card) => ({game, card})));
     const usesByKey = groupItems(uses, ({game, card}) => `${game.seasonId}/${card.id}`);
     const cards = [...usesByKey].map(([key, cardUses]) => summarizeCard(key, cardUses));
     return rankTallies(cards, 'mostPlayed');

@@ -44,6 +44,16 @@ test.each([
     expect(summarizeGame(buildGame(options)).maxScore).toBe(expectedMaxScore);
 });
 
+test.each([
+    ['one turn ended', endBothTurns('me').slice(0, 1), true],
+    ['both turns ended', endBothTurns('me'), false],
+    ['only the steppers were used', [addPoints('me', 3)], false],
+])('isLastRoundIncomplete when %s', (_, steps, expectedValue) => {
+    const game = applySteps(buildGame({seasonId: '2026-27'}), startRound(1, 'me'), ...steps);
+
+    expect(summarizeGame(game).isLastRoundIncomplete).toBe(expectedValue);
+});
+
 test('typed names are trimmed', () => {
     expect(summarizeGame(buildGame({opponentName: ' Sam '})).opponentName).toBe('Sam');
 });

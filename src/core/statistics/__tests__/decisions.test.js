@@ -70,3 +70,9 @@ test('cards of different seasons that share an id are separate', () => {
 
     expect(calculateCardFigures(games)).toHaveLength(2);
 });
+
+test('a manual entry does not count as a game in which its cards failed', () => {
+    const games = buildSummaries(defineCardGame([1]), {...defineCardGame([]), isManualEntry: true});
+
+    expect(calculateCardFigures(games)[0].gameIds).toEqual(['game-0']);
+});

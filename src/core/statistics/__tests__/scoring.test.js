@@ -51,6 +51,10 @@ test('a round is averaged over the games that reached it', () => {
     });
 });
 
+test('an incomplete last round is not averaged', () => {
+    expect(calculateGroups({...TWO_ROUNDS, isLastRoundIncomplete: true})[0].rounds).toHaveLength(1);
+});
+
 test('a manual entry is in neither the rounds nor meanTacticCount', () => {
     expect(calculateGroups(TWO_ROUNDS, MANUAL_ENTRY)[0]).toMatchObject({
         meanTacticCount: 2,

@@ -50,6 +50,17 @@ test('a row opens its games', async () => {
     expect(screen.getByText('3 games · 2 wins · 1 loss')).toBeOnTheScreen();
 });
 
+test('a row whose games were deleted says so', async () => {
+    await openStatistics(PAST_GAMES);
+    await pressControl(/^Mosstusk Clans: 0%/);
+
+    await pressControl(/^vs Mosstusk Clans/);
+    await pressControl('Delete game');
+    await pressControl('Delete this game');
+
+    expect(screen.getByText('No games left here')).toBeOnTheScreen();
+});
+
 test('a faction that left the data keeps its name', async () => {
     await openStatistics([playGame({myFactionId: 'removed', myFaction: 'Removed Host'}, addPoints('me', 5))]);
 
@@ -104,6 +115,15 @@ test('a tactic card shows the round in which a stage was completed', async () =>
     await pressControl('Decisions', 'radio');
 
     expect(screen.getByLabelText('Affray: completed in 1 of 1 game, 1 in round 1')).toBeOnTheScreen();
+});
+
+test('a card is listed when its game started before the season had cards', async () => {
+    const game = playGame({seasonId: '2026-27'});
+    await openStatistics([{...game, season: {...game.season, stageNames: []}}]);
+
+    await pressControl('Decisions', 'radio');
+
+    expect(screen.getByText('Break the Line · 2026-27')).toBeOnTheScreen();
 });
 
 test('a full breakdown can put the worst row first', async () => {

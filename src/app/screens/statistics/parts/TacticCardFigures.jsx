@@ -1,8 +1,10 @@
+import times from 'lodash/times.js';
 import {memo} from 'react';
 import {View} from 'react-native';
 import {Card, Text, Touchable} from 'app/components';
 import {TallyRow} from 'app/components/statistics/TallyRow';
 import {createThemedStyles, RADII, SPACING, TARGET_SIZE} from 'app/theme';
+import {MAX_ROUND_COUNT} from 'core/games';
 import {calculatePercentage} from 'core/statistics';
 import {formatCount, joinDetails} from 'core/text';
 
@@ -84,7 +86,7 @@ export const TacticCardFigures = memo(function TacticCardFiguresContent({card, o
                     <Text variant="overline" color="textTertiary" style={styles.label}>
                         Completed
                     </Text>
-                    {card.stages[0].countsByRound.map((count, index) => (
+                    {times(MAX_ROUND_COUNT, (index) => (
                         <Text key={index} variant="overline" color="textTertiary" align="center" style={styles.round}>
                             {`R${index + 1}`}
                         </Text>
