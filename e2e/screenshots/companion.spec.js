@@ -83,3 +83,16 @@ test('deployment, duplicate units and too few command points', async ({page, lau
     await scrollToText(page, 'Counter-charge');
     await captureScreen(page, 'phases-too-few-points');
 });
+
+test('rules that cannot be read', async ({page, launchApp}) => {
+    await launchApp({records: [{kind: 'game', body: createGameWithDamage(snapshot, environment)}]});
+    await page.evaluate(() => {
+        window.services.rules.loadFactionRules = () => Promise.reject(new Error('storage read failed'));
+    });
+    await tapControl(page, 'Phases', 'radio');
+    await findText(page, /couldn’t be read/).waitFor();
+    await captureScreen(page, 'phases-error');
+    await tapControl(page, 'Armies', 'radio');
+    await findText(page, /couldn’t be read/).waitFor();
+    await captureScreen(page, 'armies-error');
+});

@@ -68,6 +68,8 @@ test('season set-up and the first round', async ({page, launchApp}) => {
 test('season play', async ({page, launchApp}) => {
     await launchApp({records: [createGameRecord({round: 3, seed: 359})]});
     await captureScreen(page, 'tracker');
+    await scrollToText(page, 'Tactic VP');
+    await captureScreen(page, 'tracker-tactic-points');
     await page
         .getByRole('button', {name: /^Their card/})
         .last()
@@ -91,7 +93,17 @@ test('season play', async ({page, launchApp}) => {
     await tapControl(page, 'They go first');
     await tapControl(page, /Log$/);
     await captureScreen(page, 'tracker-log');
-    await captureSheet(page, /^Round 2, You/, 'tracker-correction');
+    await tapControl(page, /^Round 4, Robin/);
+    await page.getByRole('checkbox').first().click();
+    await tapControl(page, 'Done');
+    await tapControl(page, /^Round 2, You/);
+    await captureScreen(page, 'tracker-correction');
+    await page.getByRole('button', {name: 'Decrease Objective VP in round 2'}).click({clickCount: 3});
+    await captureScreen(page, 'tracker-correction-seized');
+    await tapControl(page, 'Done');
+    await tapControl(page, 'Close');
+    await scrollToText(page, /seized the initiative/);
+    await captureScreen(page, 'tracker-seized-tactics');
 });
 
 test('open play', async ({page, launchApp}) => {
@@ -131,7 +143,9 @@ test('game end', async ({page, launchApp}) => {
 });
 
 test('history and a saved report', async ({page, launchApp}) => {
-    await launchApp({records: [...historyRecords, createGameRecord({round: 3})]});
+    await launchApp({
+        records: [...historyRecords, createGameRecord({round: 2, seasonId: null}), createGameRecord({round: 3})],
+    });
     await tapControl(page, 'Leave the tracker');
     await tapControl(page, 'Games', 'tab');
     await captureScreen(page, 'games');

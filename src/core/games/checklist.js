@@ -26,8 +26,7 @@ import {getUnitCondition, sumDamageByUnitId} from './roster.js';
 
 const SECTION_NAMES = ['deployment', 'phase', 'reaction', 'anyTime', 'passive', 'hidden'];
 
-/** The universal command that lets a side attempt a spell or prayer in the other side's hero phase. */
-const CASTING_COMMAND_TITLE = 'Magical Intervention';
+const CASTING_EFFECT_PATTERN = /\b(spell|prayer)\b/i;
 
 function appliesAtPosition(timing, side, {round, firstSide, turnSide, phase}) {
     if (timing.phase === 'deployment') {
@@ -39,9 +38,15 @@ function appliesAtPosition(timing, side, {round, firstSide, turnSide, phase}) {
     return timing.turnPhases.includes(phase) && ['any', turnSide === side ? 'own' : 'enemy'].includes(timing.turn);
 }
 
+/** A command of the other side's hero phase whose effect names a spell or prayer lets its side attempt one then. */
+function isCastingCommand({ability: {kind, body}, timing: {phase, turn}}) {
+    return kind === 'command' && phase === 'hero' && turn === 'enemy' && CASTING_EFFECT_PATTERN.test(body);
+}
+
 function isCastingCommandUsed(reminders, useEvents, position) {
-    const reminder = reminders.find(({ability}) => ability.title === CASTING_COMMAND_TITLE);
-    return reminder !== undefined && findUseEvent(useEvents, {reminder, unit: null, position}) !== null;
+    return reminders
+        .filter(isCastingCommand)
+        .some((reminder) => findUseEvent(useEvents, {reminder, unit: null, position}));
 }
 
 function isSpellOrPrayer({kind}) {
@@ -83,7 +88,7 @@ export function createChecklist(game, {side, reminders, position, hiddenTitles =
     const damageByUnitId = sumDamageByUnitId(game, side);
     const useEvents = listUseEvents(game, side);
     const isSurviving = (unit) => !getUnitCondition(unit, damageByUnitId.get(unit.id)).isDestroyed;
-    const canIntervene = isCastingCommandUsed(reminders, useEvents, position);
+    const canCastInEnemyTurn = isCastingCommandUsed(reminders, useEvents, position);
 
     function createItem(reminder) {
         const unitNames = reminder.units.filter(isSurviving).map(({name}) => name);
@@ -103,7 +108,7 @@ export function createChecklist(game, {side, reminders, position, hiddenTitles =
     const items = reminders
         .filter(
             ({ability, timing}) =>
-                appliesAtPosition(timing, side, position) || (canIntervene && isSpellOrPrayer(ability)),
+                appliesAtPosition(timing, side, position) || (canCastInEnemyTurn && isSpellOrPrayer(ability)),
         )
         .filter(({units}) => units.length === 0 || units.some(isSurviving))
         .map(createItem);

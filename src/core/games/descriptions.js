@@ -32,7 +32,7 @@ export function formatPointsChange(points) {
  * Returns the time between two moments, such as "48 min", "2 h 48 min" or "3 days".
  *
  * @param {string} startTimestamp
- * @param {string} endTimestamp
+ * @param {string | number} endTimestamp
  * @returns {string}
  */
 export function formatElapsedTime(startTimestamp, endTimestamp) {

@@ -3,6 +3,7 @@ export * from './checklist.js';
 export {proposeScoring, sumScoringLines} from './conditions.js';
 export * from './descriptions.js';
 export {recordAction, undoLastAction} from './events.js';
+export {findSeizedTurnWithTactics, forfeitTactics} from './forfeits.js';
 export * from './history.js';
 export {CONTROL_LABELS, getObjectiveControl, listObjectives, toggleObjective} from './objectives.js';
 export * from './phases.js';

@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp.js';
+import mapValues from 'lodash/mapValues.js';
 import sumBy from 'lodash/sumBy.js';
 import {recordAction} from './events.js';
 import {getOtherSide} from './sides.js';
@@ -16,9 +17,13 @@ function sumChanges(rounds, side, resource) {
 }
 
 /** Until the attacker is recorded, neither side has the defender's level. */
-function calculateFuryLevel({season: {furyRules}, attacker}, rounds, side) {
+function calculateFuryBalance({season: {furyRules}, attacker}, rounds, side) {
     const startLevel = attacker === getOtherSide(side) ? furyRules.defenderStartLevel : furyRules.attackerStartLevel;
-    return clamp(startLevel + sumChanges(rounds, side, 'furyLevel'), 0, furyRules.maxLevel);
+    return startLevel + sumChanges(rounds, side, 'furyLevel');
+}
+
+function clampResource({season}, resource, value) {
+    return clamp(value, 0, resource === 'furyLevel' ? season.furyRules.maxLevel : Infinity);
 }
 
 /**
@@ -52,6 +57,24 @@ export function calculateCommandPointGain(setup, {round, underdog}, side) {
     );
 }
 
+/** A balance is the gain plus the recorded changes. A correction that alters the gain can put it out of range. */
+function calculateBalances({game, rounds, current}, side) {
+    if (!game.season) {
+        return {commandPoints: sumChanges(rounds, side, 'commandPoints')};
+    }
+    const commandPoints = calculateCommandPointGain(game, current, side) + sumChanges([current], side, 'commandPoints');
+    if (!game.season.furyRules) {
+        return {commandPoints};
+    }
+    const earlierRounds = rounds.slice(0, current.round - 1);
+    const roundStartLevel = clampResource(game, 'furyLevel', calculateFuryBalance(game, earlierRounds, side));
+    return {
+        commandPoints,
+        furyLevel: calculateFuryBalance(game, [...earlierRounds, current], side),
+        rageDice: roundStartLevel * game.season.furyRules.rageDicePerLevel + sumChanges([current], side, 'rageDice'),
+    };
+}
+
 /**
  * Returns what a side has left in the current round. In open play, command points are a counter that never resets.
  *
@@ -59,21 +82,10 @@ export function calculateCommandPointGain(setup, {round, underdog}, side) {
  * @param {Side} side
  * @returns {{commandPoints: number, furyLevel?: number, rageDice?: number}} The last two only in a season with fury.
  */
-export function getResources({game, rounds, current}, side) {
-    if (!game.season) {
-        return {commandPoints: sumChanges(rounds, side, 'commandPoints')};
-    }
-    const calculateRemainder = (gain, resource) => Math.max(0, gain + sumChanges([current], side, resource));
-    const commandPoints = calculateRemainder(calculateCommandPointGain(game, current, side), 'commandPoints');
-    if (!game.season.furyRules) {
-        return {commandPoints};
-    }
-    const roundStartLevel = calculateFuryLevel(game, rounds.slice(0, current.round - 1), side);
-    return {
-        commandPoints,
-        furyLevel: calculateFuryLevel(game, rounds.slice(0, current.round), side),
-        rageDice: calculateRemainder(roundStartLevel * game.season.furyRules.rageDicePerLevel, 'rageDice'),
-    };
+export function getResources(state, side) {
+    return mapValues(calculateBalances(state, side), (balance, resource) =>
+        clampResource(state.game, resource, balance),
+    );
 }
 
 /**
@@ -85,15 +97,16 @@ export function getResources({game, rounds, current}, side) {
  * @returns {Game}
  */
 export function changeResource(game, {side, resource, delta}, environment) {
-    const value = getResources(deriveGameState(game), side)[resource];
-    if (value === undefined) {
+    const balance = calculateBalances(deriveGameState(game), side)[resource];
+    if (balance === undefined) {
         return game;
     }
-    const nextValue = clamp(value + delta, 0, resource === 'furyLevel' ? game.season.furyRules.maxLevel : Infinity);
+    const value = clampResource(game, resource, balance);
+    const nextValue = clampResource(game, resource, value + delta);
     if (nextValue === value) {
         return game;
     }
     const label = `${RESOURCE_LABELS[resource]} ${value} to ${nextValue}`;
-    const draft = {kind: 'resourceChanged', side, label, targetId: resource, amount: nextValue - value};
+    const draft = {kind: 'resourceChanged', side, label, targetId: resource, amount: nextValue - balance};
     return recordAction(game, [draft], environment);
 }

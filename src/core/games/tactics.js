@@ -2,7 +2,8 @@ import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import {normalizeName} from '../text/index.js';
 import {recordAction} from './events.js';
-import {deriveGameState, sumPoints} from './state.js';
+import {countRemovablePoints} from './points.js';
+import {deriveGameState} from './state.js';
 
 /** @typedef {import('../ports/apiSchema').Game} Game */
 /** @typedef {import('./state.js').GameState} GameState */
@@ -121,7 +122,7 @@ export function canAttemptTactic(state, slot) {
  * @returns {CardStage[]}
  */
 export function listCardStages(state, slot) {
-    const achievedRounds = listAchievedRounds(state, slot);
+    const achievedRounds = listAchievedRounds(state, slot).filter((round) => round <= slot.round);
     const attempt = findAttempt(state, slot);
     const attemptIndex = attempt?.isAchieved ? achievedRounds.indexOf(slot.round) : achievedRounds.length;
     const editableIndex = canAttemptTactic(state, slot) ? attemptIndex : -1;
@@ -213,7 +214,8 @@ export function recordTactic(game, attempt, environment) {
     }
 
     const scoredPoints = outcome === 'achieved' ? (attempt.points ?? getTacticRules(game).pointsPerTactic) : 0;
-    const replacedPoints = Math.min(previousAttempt?.points ?? 0, sumPoints(state, side, 'tacticPoints'));
+    const removablePoints = countRemovablePoints(state, slot, 'tacticPoints');
+    const replacedPoints = Math.min(previousAttempt?.points ?? 0, scoredPoints + removablePoints);
     const draft = {kind: EVENT_KINDS_BY_OUTCOME[outcome], side, round, label, targetIndex: slotIndex};
     return recordAction(game, [{...draft, points: scoredPoints - replacedPoints}], environment);
 }

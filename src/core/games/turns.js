@@ -1,11 +1,12 @@
 import clamp from 'lodash/clamp.js';
 import {proposeScoring, sumScoringLines} from './conditions.js';
 import {recordAction} from './events.js';
+import {createForfeitDrafts} from './forfeits.js';
 import {deriveInitiative, findLeadingSide} from './initiative.js';
 import {countOpenTactics} from './reachableScore.js';
 import {calculateCommandPointGain} from './resources.js';
 import {getOtherSide, mapSides, SIDES} from './sides.js';
-import {deriveGameState, sumPoints} from './state.js';
+import {deriveGameState} from './state.js';
 
 /** @typedef {import('../ports/apiSchema').Game} Game */
 /** @typedef {import('../sync/records.js').Environment} Environment */
@@ -25,15 +26,6 @@ function createRoundDraft(round) {
 
 function createPriorityDraft(side, round) {
     return {kind: 'priority', side, round, label: 'Priority'};
-}
-
-function createForfeitDrafts(state, round, side) {
-    let remainingPoints = sumPoints(state, side, 'tacticPoints');
-    return [...state.rounds[round - 1].turns[side].attemptsBySlot].map(([slotIndex, attempt]) => {
-        const forfeitedPoints = Math.min(attempt.points, remainingPoints);
-        remainingPoints -= forfeitedPoints;
-        return {kind: 'adjust', side, round, label: attempt.name, targetIndex: slotIndex, points: 0 - forfeitedPoints};
-    });
 }
 
 /**
@@ -101,7 +93,7 @@ export function setTurnOrder(game, order, environment) {
     const drafts = [
         {kind: 'turnStarted', side: firstSide, round, label: 'First turn'},
         createPriorityDraft(prioritySide, round),
-        ...(seizingSide ? createForfeitDrafts(state, round, seizingSide) : []),
+        ...(seizingSide ? createForfeitDrafts(state, {side: seizingSide, round}) : []),
     ];
     return recordAction(game, drafts, environment);
 }

@@ -49,7 +49,7 @@ export function CardChoiceSheet({setup, side, onChange, onClose}) {
             ) : (
                 <Notice
                     title="The loaded rules have no cards for this season"
-                    detail="Add tactic points as extra VP when you end a turn."
+                    detail="Add their points with the Tactic VP stepper."
                 />
             )}
         </BottomSheet>

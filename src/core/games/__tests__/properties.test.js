@@ -106,9 +106,12 @@ test('a score is the sum of event points', () => {
     });
 });
 
-test('no score or resource is negative', () => {
+test('no running score or resource is negative', () => {
     checkEverySide((state, checkedSide) => {
-        const values = [state.scores[checkedSide], ...Object.values(games.getResources(state, checkedSide))];
+        const values = [
+            ...state.rounds.map(({endScores}) => endScores[checkedSide]),
+            ...Object.values(games.getResources(state, checkedSide)),
+        ];
 
         expect(Math.min(...values)).toBeGreaterThanOrEqual(0);
     });

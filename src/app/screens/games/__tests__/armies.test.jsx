@@ -71,3 +71,27 @@ test('picked units can be reinforced and removed without premium', async () => {
 
     expect(screen.getByLabelText(/^Their .* left$/)).toHaveAccessibleName('Their Cinder Thralls, 40 of 40 left');
 });
+
+describe('rules that cannot be read', () => {
+    async function openViewWithoutRules(viewLabel) {
+        const {rules} = await renderApp({records: [{kind: 'game', body: game}]});
+        const loadSpy = jest.spyOn(rules, 'loadFactionRules').mockRejectedValue(new Error('storage read failed'));
+        await pressControl(viewLabel, 'radio');
+        return loadSpy;
+    }
+
+    test.each(['Phases', 'Armies'])('are reported in %s', async (viewLabel) => {
+        await openViewWithoutRules(viewLabel);
+
+        expect(screen.getByText('The army’s rules couldn’t be read')).toBeOnTheScreen();
+    });
+
+    test('load for both sides with one Retry', async () => {
+        const loadSpy = await openViewWithoutRules('Armies');
+        loadSpy.mockRestore();
+
+        await pressControl('Retry');
+
+        expect(screen.getByText('Char Riders')).toBeOnTheScreen();
+    });
+});

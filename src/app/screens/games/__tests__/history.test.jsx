@@ -30,6 +30,12 @@ describe('Game end', () => {
         expect(screen.getByRole('heading', {name: 'Defeat'})).toBeOnTheScreen();
     });
 
+    test('a game that stops early says in which round', async () => {
+        await openGameEnd();
+
+        expect(screen.getByText('Ended in round 1')).toBeOnTheScreen();
+    });
+
     test('a note survives going back to the tracker', async () => {
         await openGameEnd();
 

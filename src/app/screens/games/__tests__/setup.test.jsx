@@ -105,6 +105,19 @@ describe('New game', () => {
         ).toEqual([...LIST.battleTacticCardIds].sort());
     });
 
+    test('the unspent points bonus does not change the points shown for the list', async () => {
+        await openForm('Start a game', {records: [{kind: 'list', body: LIST}], preferences: {prefersSeasonPlay: true}});
+        await pressControl(/^Your list/);
+        await pressControl(new RegExp(LIST.name));
+        const pointsText = screen.getByText(/^\d+ pts$/).props.children;
+
+        await pressControl(/^Your army/);
+        await pressControl(/points unspent/, 'switch');
+        await pressControl('Done');
+
+        expect(screen.getByText(pointsText)).toBeOnTheScreen();
+    });
+
     test('the dice pick a battleplan of the season', async () => {
         const {readSavedGame} = await openForm('Start a game', {preferences: {prefersSeasonPlay: true}});
 
@@ -196,6 +209,17 @@ describe('Add a past game', () => {
         await pressControl('Save game');
 
         expect(screen.getByRole('button', {name: /vs Gloamtide Court.*41–55 · 15 /})).toBeOnTheScreen();
+    });
+
+    test('a list does not replace the chosen season', async () => {
+        await openForm('Add a past game', {records: [{kind: 'list', body: LIST}]});
+        await pressControl(/^Season/);
+        await pressControl(/2024-25/, 'radio');
+
+        await pressControl(/^Your list/);
+        await pressControl(new RegExp(LIST.name));
+
+        expect(screen.getByRole('button', {name: 'Season: 2024-25'})).toBeOnTheScreen();
     });
 
     test('refuses a score that is not a whole number', async () => {

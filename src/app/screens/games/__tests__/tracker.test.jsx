@@ -1,6 +1,14 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import times from 'lodash/times.js';
-import {addPoints, applySteps, buildGame, endBothTurns, startRound, toggleObjectives} from 'dev/testing/gameBuilders';
+import {
+    achieveTactic,
+    addPoints,
+    applySteps,
+    buildGame,
+    endBothTurns,
+    startRound,
+    toggleObjectives,
+} from 'dev/testing/gameBuilders';
 import {advanceTime, enterText, pressControl, renderApp} from 'dev/testing/renderApp';
 import {createTestPorts} from 'dev/testing/testPorts';
 
@@ -102,6 +110,38 @@ describe('season play', () => {
         await pressControl('Done');
 
         expect(getButton('Round 1, You: Objectives +1')).toBeOnTheScreen();
+    });
+
+    test('a correction that makes a double turn a seized one offers to remove its tactics', async () => {
+        const firstRound = [startRound(1, 'opponent'), addPoints('opponent', 11), ...endBothTurns('opponent')];
+        await renderTracker(playSeasonGame(...firstRound, startRound(2, 'me'), achieveTactic('me')));
+        await pressControl(/Log$/);
+        await pressControl(/^Round 1, Robin/);
+
+        await pressControl('Decrease Objective VP in round 1');
+        await pressControl('Remove');
+
+        expect(screen.getByText('The score is now 0–10')).toBeOnTheScreen();
+    });
+
+    test('the Tactic VP stepper is available beside the cards', async () => {
+        await renderTracker(playSeasonGame());
+
+        await pressControl('Increase Your Tactic VP');
+
+        expect(getButton(/^Your score: 1 /)).toBeOnTheScreen();
+    });
+
+    test('a sheet closes when another device removes its round', async () => {
+        const {records} = await renderTracker(playSeasonGame(startRound(1, 'me'), ...endBothTurns('me')));
+        await pressControl('Start round 2');
+
+        await act(() =>
+            records.activeStore.getValue().editRecord(GAME_ID, (game) => ({...game, rounds: 1, currentRound: 1})),
+        );
+        await advanceTime();
+
+        expect(getButton('See result')).toBeOnTheScreen();
     });
 
     test('an empty slot offers the cards of the season', async () => {

@@ -3,7 +3,7 @@ import {Card, CardItem, FactionEmblem, Section, Text} from 'app/components';
 import {useGameFactions} from 'app/hooks/useGameFactions';
 import {getSideSetup, SIDES} from 'core/games';
 import {formatCount, joinDetails} from 'core/text';
-import {BASIS_LABELS, END_REASON_LABELS} from './endingLabels';
+import {BASIS_LABELS, getEndReasonLabels} from './endingLabels';
 
 /**
  * The notes and the set-up of a saved game.
@@ -47,7 +47,7 @@ export function GameDetails({game, outcome}) {
                         title={joinDetails([game.eventName.trim(), game.season?.name ?? 'Open play'])}
                         titleVariant="label"
                         detail={joinDetails([
-                            game.isManualEntry ? 'Final score only' : END_REASON_LABELS[game.endReason],
+                            game.isManualEntry ? 'Final score only' : getEndReasonLabels(game)[game.endReason],
                             outcome.basis === 'tieBreak' && BASIS_LABELS.tieBreak,
                             outcome.basis === 'override' && 'Result set by you',
                         ])}

@@ -3,12 +3,14 @@ import Trash from 'lucide-react-native/icons/trash';
 import {useMemo, useState} from 'react';
 import {Button, Notice, RecordLoader, Screen, ScreenContent, ScreenFooter, Section, showToast} from 'app/components';
 import {ConflictNotice} from 'app/components/sync/ConflictNotice';
-import {useHaptics, useRecordActions, useServices} from 'app/hooks';
+import {useHaptics, useServices} from 'app/hooks';
 import {useIsNarrowLayout} from 'app/hooks/useIsNarrowLayout';
 import {deriveGameState, deriveOutcome, describeLead, finishGame, formatGameReport, listPlayedRounds} from 'core/games';
 import {DeleteGameSheet} from '../DeleteGameSheet';
+import {ForfeitNotice} from '../ForfeitNotice';
 import {RoundLog} from '../RoundLog';
 import {POSSESSIVES} from '../sideWords';
+import {useGameDispatch} from '../useGameDispatch';
 import {GameDetails} from './GameDetails';
 import {ReportHeader, ReportPanels} from './ReportHeader';
 import {ResultForm} from './ResultForm';
@@ -23,8 +25,8 @@ import {ScoreChart} from './ScoreChart';
  * @param {() => void} [props.onGameClosed] Called when a game in progress is saved or deleted.
  */
 export function GameReport({record, onBack, onGameClosed}) {
-    const {environment, shareSheet} = useServices();
-    const {editRecord} = useRecordActions();
+    const {shareSheet} = useServices();
+    const dispatch = useGameDispatch(record.id);
     const triggerHaptic = useHaptics();
     const isNarrow = useIsNarrowLayout();
     const [draftEnding, setDraftEnding] = useState({endReason: 'completed', result: null});
@@ -43,7 +45,7 @@ export function GameReport({record, onBack, onGameClosed}) {
     }
 
     function saveGame() {
-        editRecord(record.id, (latestGame) => finishGame(latestGame, draftEnding, environment));
+        dispatch(finishGame, draftEnding);
         triggerHaptic('success');
         onGameClosed();
     }
@@ -54,6 +56,7 @@ export function GameReport({record, onBack, onGameClosed}) {
             <ScreenContent hasBottomInset={isFinished}>
                 <ReportPanels state={state} />
                 <ConflictNotice record={record} onDiscarded={onBack} />
+                {!isFinished && <ForfeitNotice state={state} dispatch={dispatch} />}
                 {!isFinished && state.activeSide && (
                     <Notice
                         tone="warning"
@@ -71,11 +74,11 @@ export function GameReport({record, onBack, onGameClosed}) {
                     <GameDetails game={game} outcome={outcome} />
                 ) : (
                     <ResultForm
+                        game={game}
                         outcome={outcome}
                         ending={draftEnding}
                         onChangeEnding={setDraftEnding}
-                        notes={game.notes}
-                        onChangeNotes={(notes) => editRecord(record.id, (latestGame) => ({...latestGame, notes}))}
+                        onChangeNotes={(notes) => dispatch((latestGame) => ({...latestGame, notes}))}
                     />
                 )}
                 {playedRounds.map((roundState) => (

@@ -3,22 +3,21 @@ import {useState} from 'react';
 import {Card, CardItem, OptionSheet, Section, TextInputField} from 'app/components';
 import {MAX_GAME_NOTES_LENGTH} from 'core/games';
 import {ResultControl} from '../ResultControl';
-import {BASIS_LABELS, END_REASON_LABELS} from './endingLabels';
-
-const END_REASON_OPTIONS = Object.entries(END_REASON_LABELS).map(([value, label]) => ({value, label}));
+import {BASIS_LABELS, getEndReasonLabels} from './endingLabels';
 
 /**
  * What the player decides before saving a game: the result, how it ended, and a note.
  *
  * @param {object} props
+ * @param {import('core/ports/apiSchema').Game} props.game
  * @param {import('core/games/result').Outcome} props.outcome
  * @param {import('core/games/result').Ending} props.ending
  * @param {(ending: import('core/games/result').Ending) => void} props.onChangeEnding
- * @param {string} props.notes
  * @param {(notes: string) => void} props.onChangeNotes
  */
-export function ResultForm({outcome, ending, onChangeEnding, notes, onChangeNotes}) {
+export function ResultForm({game, outcome, ending, onChangeEnding, onChangeNotes}) {
     const [isChoosingReason, setIsChoosingReason] = useState(false);
+    const endReasonLabels = getEndReasonLabels(game);
 
     return (
         <Section title="Result" caption={BASIS_LABELS[outcome.basis]}>
@@ -26,7 +25,7 @@ export function ResultForm({outcome, ending, onChangeEnding, notes, onChangeNote
             <Card>
                 <CardItem
                     title="How it ended"
-                    valueText={END_REASON_LABELS[ending.endReason]}
+                    valueText={endReasonLabels[ending.endReason]}
                     hasChevron
                     onPress={() => setIsChoosingReason(true)}
                 />
@@ -35,7 +34,7 @@ export function ResultForm({outcome, ending, onChangeEnding, notes, onChangeNote
                 accessibilityLabel="Notes"
                 placeholder="Add a note for next time"
                 icon={Feather}
-                value={notes}
+                value={game.notes}
                 onChangeText={onChangeNotes}
                 maxLength={MAX_GAME_NOTES_LENGTH}
                 multiline
@@ -43,7 +42,7 @@ export function ResultForm({outcome, ending, onChangeEnding, notes, onChangeNote
             {isChoosingReason && (
                 <OptionSheet
                     title="How it ended"
-                    options={END_REASON_OPTIONS}
+                    options={Object.entries(endReasonLabels).map(([value, label]) => ({value, label}))}
                     value={ending.endReason}
                     onSelect={(endReason) => onChangeEnding({endReason, result: null})}
                     onClose={() => setIsChoosingReason(false)}

@@ -1,10 +1,20 @@
-/** What the player reads for each `GameEndReason`. */
-export const END_REASON_LABELS = {
-    completed: 'Played to the end',
-    timeout: 'Ran out of time',
-    myConcession: 'You conceded',
-    opponentConcession: 'They conceded',
-};
+import {findLastReachedRound} from 'core/games';
+
+/**
+ * Returns what the player reads for each `GameEndReason`.
+ *
+ * @param {import('core/ports/apiSchema').Game} game
+ * @returns {Record<import('core/ports/apiSchema').GameEndReason, string>}
+ */
+export function getEndReasonLabels(game) {
+    const lastRound = findLastReachedRound(game);
+    return {
+        completed: lastRound < game.rounds ? `Ended in round ${lastRound}` : 'Played to the end',
+        timeout: 'Ran out of time',
+        myConcession: 'You conceded',
+        opponentConcession: 'They conceded',
+    };
+}
 
 /** What the player reads for each `Outcome.basis`. */
 export const BASIS_LABELS = {

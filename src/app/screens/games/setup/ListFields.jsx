@@ -4,6 +4,7 @@ import {useState} from 'react';
 import {Button, FactionEmblem, SelectField} from 'app/components';
 import {ListPickerSheet} from 'app/components/lists/ListPickerSheet';
 import {useFaction} from 'app/hooks';
+import {useGameArmy} from 'app/hooks/useGameArmy';
 import {hasOnlyPickedUnits, removeSideList} from 'core/games';
 import {formatCount} from 'core/text';
 import {ArmyChoiceSheet} from '../ArmyChoiceSheet';
@@ -23,7 +24,8 @@ export function MyListField({setup, onChange}) {
     const [sheetName, setSheetName] = useState(null);
     const chooseList = useListChoice(onChange);
     const faction = useFaction(setup.myFactionId);
-    const {myList, listId, armies} = setup;
+    const {resolvedList} = useGameArmy(setup, 'me');
+    const {myList, listId} = setup;
     const closeSheet = () => setSheetName(null);
 
     function removeList() {
@@ -37,9 +39,7 @@ export function MyListField({setup, onChange}) {
                 label="Your list · optional"
                 placeholder="Choose a list"
                 valueText={myList?.name}
-                detail={
-                    myList && (listId ? `${myList.pointsLimit - armies.me.unspentPoints} pts` : formatUnitCount(myList))
-                }
+                detail={resolvedList && (listId ? `${resolvedList.totalPoints} pts` : formatUnitCount(myList))}
                 leading={myList && <FactionEmblem faction={faction} width={24} />}
                 onPress={() => setSheetName('savedLists')}
             />

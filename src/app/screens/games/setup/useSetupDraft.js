@@ -33,15 +33,19 @@ export function useSetupDraft(onTypedTextChange, hasOtherText = false) {
     );
     const [showsErrors, setShowsErrors] = useState(false);
     const isSubmitted = useRef(false);
+    const defaultSeasonId = useRef(getCurrentSeason(seasons).id);
     const hasTypedText =
         hasOtherText || Boolean(setup.opponentName || setup.eventName || (setup.battleplan && !setup.battleplanRules));
     const listSeason = seasons.find(({id}) => id === setup.myList?.seasonId);
 
     useEffect(() => onTypedTextChange(hasTypedText), [onTypedTextChange, hasTypedText]);
 
+    // A list's season replaces the default one, but not one that the player chose.
     useEffect(() => {
         if (listSeason) {
-            changeSetup((latest) => (latest.season ? setSeason(latest, listSeason) : latest));
+            const replacedSeasonId = defaultSeasonId.current;
+            defaultSeasonId.current = listSeason.id;
+            changeSetup((latest) => (latest.season?.id === replacedSeasonId ? setSeason(latest, listSeason) : latest));
         }
     }, [listSeason]);
 

@@ -2,6 +2,7 @@ import {StyleSheet, useWindowDimensions} from 'react-native';
 import {RecordLoader, Screen, ScreenContent, StorageNotices} from 'app/components';
 import {ConflictNotice} from 'app/components/sync/ConflictNotice';
 import {SPACING} from 'app/theme';
+import {ForfeitNotice} from '../ForfeitNotice';
 import {GameReport} from '../report/GameReportScreen';
 import {ActionBar} from './ActionBar';
 import {ArmiesView} from './armies/ArmiesView';
@@ -41,6 +42,7 @@ function GameTracker({record, onBack, onEndGame, onEditSetup, onImportList, ...a
         <>
             <StorageNotices />
             <ConflictNotice record={record} onDiscarded={onBack} />
+            <ForfeitNotice state={tracker.state} dispatch={tracker.dispatch} />
         </>
     );
 
@@ -92,7 +94,13 @@ export function GameTrackerScreen({gameId, onBack, ...callbacks}) {
                 record.body.status === 'finished' ? (
                     <GameReport record={record} onBack={onBack} />
                 ) : (
-                    <GameTracker record={record} onBack={onBack} {...callbacks} />
+                    <GameTracker
+                        // Another device can remove the round or the season that an open sheet refers to.
+                        key={`${record.body.season?.id}/${record.body.rounds}`}
+                        record={record}
+                        onBack={onBack}
+                        {...callbacks}
+                    />
                 )
             }
         </RecordLoader>

@@ -14,9 +14,10 @@ function describeSlot(state, slot) {
             ? {status: 'achieved', title: attempt.name, detail: `Achieved · ${attempt.points} VP`}
             : {status: 'failed', title: attempt.name, detail: 'Failed'};
     }
+    const isSeizing = state.rounds[slot.round - 1].seizingSide === slot.side;
     return canAttemptTactic(state, slot)
         ? {status: 'available', title: 'Pick a tactic', detail: `Round ${slot.round}`}
-        : {status: 'unavailable', title: 'No tactic', detail: 'Initiative seized'};
+        : {status: 'unavailable', title: 'No tactic', detail: isSeizing ? 'Initiative seized' : 'Limit reached'};
 }
 
 /**

@@ -5,19 +5,20 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import {Card, Icon, Row, Span, Stepper, Text, Touchable} from 'app/components';
 import {createThemedStyles, SPACING, TARGET_SIZE} from 'app/theme';
-import {adjustPoints, countCardSlots, getResources, SIDES, sumPoints} from 'core/games';
+import {adjustPoints, countCardSlots, countRemovablePoints, getResources, SIDES, sumPoints} from 'core/games';
 import {POSSESSIVES} from '../sideWords';
 import {ObjectiveGrid} from './ObjectiveToggles';
 import {ResourceStepper} from './ResourceStepper';
 import {RoundTacticItem} from './RoundTacticItem';
 import {TacticCard} from './TacticCard';
 
-const TotalStepper = memo(function TotalStepperContent({dispatch, side, category, label, value}) {
+const TotalStepper = memo(function TotalStepperContent({dispatch, side, category, label, value, min}) {
     return (
         <Stepper
             label={label}
             accessibilityLabel={`${POSSESSIVES[side]} ${label}`}
             value={value}
+            min={min}
             onChange={(_, delta) => dispatch(adjustPoints, {side, category, delta})}
             style={useStyles().stepper}
         />
@@ -93,6 +94,7 @@ export function ScoreColumns({tracker}) {
     const slotCount = countCardSlots(game);
 
     function renderTotal(side, category, label) {
+        const totalPoints = sumPoints(state, side, category);
         return (
             <TotalStepper
                 key={category}
@@ -100,7 +102,8 @@ export function ScoreColumns({tracker}) {
                 side={side}
                 category={category}
                 label={label}
-                value={sumPoints(state, side, category)}
+                value={totalPoints}
+                min={totalPoints - countRemovablePoints(state, {side, round: game.currentRound}, category)}
             />
         );
     }
@@ -132,18 +135,18 @@ export function ScoreColumns({tracker}) {
                     )}
                 />
             ))}
-            {slotCount === 0 && (
-                <CardPair
-                    renderRows={(side) => [
-                        renderTotal(side, 'tacticPoints', 'Tactic VP'),
+            <CardPair
+                renderRows={(side) => [
+                    renderTotal(side, 'tacticPoints', 'Tactic VP'),
+                    slotCount === 0 && (
                         <RoundTacticItem
                             key="tactic"
                             tracker={tracker}
                             slot={{side, slotIndex: 0, round: game.currentRound}}
-                        />,
-                    ]}
-                />
-            )}
+                        />
+                    ),
+                ]}
+            />
         </View>
     );
 }

@@ -1,27 +1,20 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button, IconButton, Row, Text, Touchable} from 'app/components';
 import {RoundDiamonds} from 'app/components/games/RoundDiamonds';
-import {useServices} from 'app/hooks';
+import {useCurrentTime} from 'app/hooks/useCurrentTime';
 import {SPACING, TARGET_SIZE} from 'app/theme';
 import {formatElapsedTime} from 'core/games';
 
 const CLOCK_INTERVAL_MS = 10000;
 
 function ElapsedTime({startedAt}) {
-    const {getTimestamp} = useServices().environment;
-    const [timestamp, setTimestamp] = useState(getTimestamp);
-
-    useEffect(() => {
-        const intervalId = setInterval(() => setTimestamp(getTimestamp()), CLOCK_INTERVAL_MS);
-        return () => clearInterval(intervalId);
-    }, [getTimestamp]);
+    const currentTime = useCurrentTime(CLOCK_INTERVAL_MS);
 
     return (
         <Text variant="micro" color="textTertiary">
-            {formatElapsedTime(startedAt, timestamp)}
+            {formatElapsedTime(startedAt, currentTime)}
         </Text>
     );
 }

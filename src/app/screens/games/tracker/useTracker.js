@@ -1,13 +1,14 @@
 import {useCallback, useEffect, useMemo, useState} from 'react';
-import {useIsScreenFocused, useRecordActions, useServices} from 'app/hooks';
+import {useIsScreenFocused, useServices} from 'app/hooks';
 import {deriveGameState} from 'core/games';
+import {useGameDispatch} from '../useGameDispatch';
 
 /**
  * What every part of the tracker receives.
  *
  * @typedef {object} Tracker
  * @property {import('core/games/state').GameState} state
- * @property {(action: Function, parameters?: any) => void} dispatch Saves `action(latestGame, parameters, environment)`.
+ * @property {import('../useGameDispatch').GameDispatch} dispatch
  * @property {{name: string, props?: object} | null} sheet The open one of `TrackerSheet`'s sheets.
  * @property {(name: string, props?: object) => void} openSheet
  * @property {() => void} closeSheet
@@ -20,8 +21,7 @@ import {deriveGameState} from 'core/games';
  * @returns {Tracker}
  */
 export function useTracker({id, body: game}) {
-    const {environment, wakeLock} = useServices();
-    const {editRecord} = useRecordActions();
+    const {wakeLock} = useServices();
     const isScreenFocused = useIsScreenFocused();
     const [sheet, setSheet] = useState(null);
 
@@ -29,10 +29,7 @@ export function useTracker({id, body: game}) {
 
     return {
         state: useMemo(() => deriveGameState(game), [game]),
-        dispatch: useCallback(
-            (action, parameters) => editRecord(id, (latestGame) => action(latestGame, parameters, environment)),
-            [editRecord, id, environment],
-        ),
+        dispatch: useGameDispatch(id),
         sheet,
         openSheet: useCallback((name, props) => setSheet({name, props}), []),
         closeSheet: useCallback(() => setSheet(null), []),

@@ -86,6 +86,12 @@ export function ArmiesView({tracker, notices, onChooseArmy, onOpenWarscroll, onO
     const unitCounts = SIDES.map((side) => armies[side].roster.length);
     const isEmpty = !unavailableArmy && Math.max(...unitCounts) === 0;
 
+    function refetchArmies() {
+        Object.values(armies)
+            .filter(({isError}) => isError)
+            .forEach(({refetch}) => refetch());
+    }
+
     function renderCell(side, rowIndex) {
         const {roster} = armies[side];
         const unit = roster[rowIndex];
@@ -134,7 +140,7 @@ export function ArmiesView({tracker, notices, onChooseArmy, onOpenWarscroll, onO
                 ListHeaderComponent={
                     <View style={styles.header}>
                         {notices}
-                        {unavailableArmy && <ArmyLoadState query={unavailableArmy} />}
+                        {unavailableArmy && <ArmyLoadState query={{...unavailableArmy, refetch: refetchArmies}} />}
                         {Math.min(...unitCounts) > 0 && (
                             <OddsHint combatants={selection.combatants} onOpenMatchups={onOpenMatchups} />
                         )}

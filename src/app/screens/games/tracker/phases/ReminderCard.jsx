@@ -11,6 +11,7 @@ import {useHaptics} from 'app/hooks';
 import {useTextFit} from 'app/hooks/useTextFit';
 import {createThemedStyles, SPACING, TARGET_SIZE} from 'app/theme';
 import {getUsePeriod} from 'core/games';
+import {CollapseTransition} from './CollapseTransition';
 
 /** @typedef {import('core/games/checklist').ChecklistItem} ChecklistItem */
 
@@ -78,7 +79,7 @@ function HiddenReminder({title, sourceLabel, onShow}) {
     );
 }
 
-function ReminderCardContent(props) {
+function ReminderBody(props) {
     const {reminder, sectionName, sourceLabel, uses, isUsed, lacksCommandPoints, onSetUsed, onToggleHidden} = props;
     const styles = useStyles();
     const triggerHaptic = useHaptics();
@@ -130,6 +131,14 @@ function ReminderCardContent(props) {
     );
 }
 
+function ReminderCardContent(props) {
+    return (
+        <CollapseTransition isCollapsed={props.isUsed}>
+            <ReminderBody {...props} />
+        </CollapseTransition>
+    );
+}
+
 /**
  * An ability with its tick. It collapses to one line once it is used. The props are compared by value, because every
  * event creates new `uses`.
@@ -151,7 +160,7 @@ const useStyles = createThemedStyles((colors) => ({
         borderRadius: 13,
     },
     checkedTick: {borderColor: colors.success, backgroundColor: colors.success},
-    usedCard: {flexDirection: 'row', alignItems: 'center', gap: 0, paddingVertical: 2, paddingRight: 2},
+    usedCard: {flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 0, paddingVertical: 2, paddingRight: 2},
     usedLine: {flex: 1, minHeight: TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.gap},
     usedTitle: {flexShrink: 1},
 }));

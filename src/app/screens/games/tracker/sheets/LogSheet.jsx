@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {BottomSheet, Button} from 'app/components';
-import {countPlayedRounds} from 'core/games';
+import {findLastReachedRound} from 'core/games';
+import {ForfeitNotice} from '../../ForfeitNotice';
 import {RoundLog} from '../../RoundLog';
 import {POSSESSIVES} from '../../sideWords';
 import {TurnSteppers, TurnTactics} from './TurnControls';
@@ -15,6 +16,7 @@ function CorrectionSheet({tracker, round, side, onClose}) {
             subtitle={`The score is now ${scores.me}–${scores.opponent}`}
             footer={<Button label="Done" flex={1} onPress={onClose} />}
             onClose={onClose}>
+            <ForfeitNotice state={tracker.state} dispatch={tracker.dispatch} />
             <TurnSteppers label="Points this turn" tracker={tracker} round={round} side={side} />
             <TurnTactics tracker={tracker} round={round} side={side} />
         </BottomSheet>
@@ -29,12 +31,13 @@ function CorrectionSheet({tracker, round, side, onClose}) {
 export function LogSheet({tracker, onClose}) {
     const [correction, setCorrection] = useState(null);
     const {state} = tracker;
-    const rounds = state.rounds.slice(0, Math.max(state.game.currentRound, countPlayedRounds(state.game)));
+    const rounds = state.rounds.slice(0, findLastReachedRound(state.game));
     const OpenCorrectionSheet = correction?.side ? CorrectionSheet : TurnOrderSheet;
 
     return (
         <>
             <BottomSheet title="Game log" subtitle="Tap a turn to correct it" onClose={onClose}>
+                {!correction && <ForfeitNotice state={state} dispatch={tracker.dispatch} />}
                 {rounds.toReversed().map((roundState) => (
                     <RoundLog
                         key={roundState.round}

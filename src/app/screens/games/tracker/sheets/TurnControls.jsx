@@ -8,13 +8,14 @@ import {SPACING} from 'app/theme';
 import {
     adjustPoints,
     countCardSlots,
+    countRemovablePoints,
     editGameSetup,
     formatPointsChange,
     getExtraTacticPoints,
     getTacticRules,
+    listAchievedRounds,
     listCardStages,
     recordTactic,
-    sumPoints,
 } from 'core/games';
 import {CardChoiceSheet} from '../../CardChoiceSheet';
 import {RoundTacticItem} from '../RoundTacticItem';
@@ -41,7 +42,10 @@ function CardStageItem({tracker: {state, dispatch}, card, slot}) {
     const stage = stages.find(({isEditable}) => isEditable);
 
     if (!stage) {
-        const detail = stages.at(-1).status === 'achieved' ? 'Every stage is complete' : 'Not available this turn';
+        const detail =
+            listAchievedRounds(state, slot).length >= stages.length
+                ? 'Every stage is complete'
+                : 'Not available this turn';
         return <CardItem title={card.name} titleColor="textTertiary" detail={detail} />;
     }
 
@@ -82,9 +86,10 @@ export function TurnTactics({tracker, round, side}) {
     const {seizingSide, turns} = rounds[round - 1];
     const cards = times(countCardSlots(game), (slotIndex) => game.armies[side].cards[slotIndex]);
     const isSeizing = seizingSide === side;
+    const isMandatory = getTacticRules(game).isCompletionMandatory && !isSeizing;
 
     return (
-        <Field label="Battle tactics">
+        <Field label={isMandatory ? 'Battle tactics · must score if met' : 'Battle tactics'}>
             {isSeizing && <SeizedNotice />}
             {(!isSeizing || turns[side].attemptsBySlot.size > 0) && (
                 <Card>
@@ -138,7 +143,7 @@ export function TurnSteppers({label, tracker: {state, dispatch}, round, side}) {
                     label={stepperLabel}
                     accessibilityLabel={`${stepperLabel} in round ${round}`}
                     value={value}
-                    min={value - sumPoints(state, side, category)}
+                    min={value - countRemovablePoints(state, {side, round}, category)}
                     onChange={(_, delta) => dispatch(adjustPoints, {side, round, category, delta})}
                 />
             </Card>
