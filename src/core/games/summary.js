@@ -119,7 +119,7 @@ export function summarizeGame(game) {
         maxScore: calculateMaxScore(game),
         firstSides: playedRounds.map(({firstSide, prioritySide}) => firstSide ?? prioritySide),
         isLastRoundIncomplete: isLastRoundIncomplete(playedRounds),
-        stageNames: game.season?.stageNames ?? [],
+        stageNames: game.armies.me.cards.find(Boolean)?.tactics.map(({stage}) => stage) ?? [],
         tacticNames: listTacticNames(state),
         ...mapSides((side) => summarizeSide(state, playedRounds, side)),
     };

@@ -14,7 +14,7 @@ export function ForfeitNotice({state, dispatch}) {
             <Notice
                 tone="warning"
                 title={`${turn.side === 'me' ? 'You' : 'They'} seized the initiative in round ${turn.round}`}
-                detail="After the correction, that turn’s tactics shouldn’t count. They are still in the score."
+                detail="That turn’s tactics shouldn’t count."
                 actionLabel="Remove"
                 onAction={() => dispatch(forfeitTactics, turn)}
             />

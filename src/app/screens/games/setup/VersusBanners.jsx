@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {BannerRod, Diamond, FactionPanel, getFactionIcon, Icon, Text} from 'app/components';
 import {useGameFactions} from 'app/hooks/useGameFactions';
+import {useTextFit} from 'app/hooks/useTextFit';
 import {SPACING} from 'app/theme';
 import {getSideName, getSideSetup} from 'core/games';
 
@@ -11,13 +12,14 @@ import {getSideName, getSideSetup} from 'core/games';
  */
 export function VersusBanners({setup}) {
     const factions = useGameFactions(setup);
+    const {isNarrow} = useTextFit();
 
     function renderBanner(side) {
         return (
             <FactionPanel faction={factions[side]} edgeDepth={20} style={styles.banner}>
                 <Icon source={getFactionIcon(factions[side])} size={40} strokeWidth={1.5} color="onFaction" />
                 <Text
-                    variant="title"
+                    variant={isNarrow ? 'heading' : 'title'}
                     color="onFaction"
                     numberOfLines={1}
                     adjustsFontSizeToFit

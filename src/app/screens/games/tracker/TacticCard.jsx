@@ -7,6 +7,9 @@ import {getTacticRules, listCardStages} from 'core/games';
 import {POSSESSIVES} from '../sideWords';
 import {StageMark} from './StageMark';
 
+/** Three larger labels would run together in half the width of a small phone. */
+const MAX_STAGE_LABEL_SCALE = 1.1;
+
 const LABEL_COLORS_BY_STATUS = {
     achieved: 'textSecondary',
     failed: 'danger',
@@ -60,7 +63,12 @@ export function TacticCard({tracker: {state, openSheet}, slot}) {
                             <StageMark status={status} points={getTacticRules(state.game).pointsPerTactic} />
                             <View style={[styles.gap, index < stages.length - 1 && styles.connector]} />
                         </Row>
-                        <Text variant="micro" color={LABEL_COLORS_BY_STATUS[status]} align="center" numberOfLines={1}>
+                        <Text
+                            variant="micro"
+                            color={LABEL_COLORS_BY_STATUS[status]}
+                            align="center"
+                            numberOfLines={1}
+                            maxFontSizeMultiplier={MAX_STAGE_LABEL_SCALE}>
                             {stage}
                         </Text>
                     </View>
