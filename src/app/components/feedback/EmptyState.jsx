@@ -1,7 +1,7 @@
 import times from 'lodash/times.js';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
-import {useIsNarrowLayout} from 'app/hooks/useIsNarrowLayout';
+import {useTextFit} from 'app/hooks/useTextFit';
 import {SPACING, useTheme} from 'app/theme';
 import {OutlinedEmblem} from '../heraldry/Emblem';
 import {Text} from '../Text';
@@ -61,7 +61,7 @@ function Ring({children}) {
  */
 export function EmptyState({title, message, icon, tone, artwork, children}) {
     // With large text, the ring would push the buttons off the display.
-    const hasRing = !useIsNarrowLayout();
+    const hasRing = !useTextFit().isNarrow;
 
     return (
         <View style={styles.container}>

@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {FactionEmblem, Icon, Row, Span, Text, Touchable} from 'app/components';
 import {RecordSyncBadge} from 'app/components/sync/RecordSyncBadge';
 import {useFaction} from 'app/hooks';
-import {useIsNarrowLayout} from 'app/hooks/useIsNarrowLayout';
+import {useTextFit} from 'app/hooks/useTextFit';
 import {SPACING} from 'app/theme';
 import {joinDetails} from 'core/text';
 import {RESULT_LABELS, ResultMarker} from './ResultMarker';
@@ -16,7 +16,7 @@ import {RESULT_LABELS, ResultMarker} from './ResultMarker';
  * @type {React.FC<{summary: import('core/games/history').Summary, onPress: Function, onLongPress?: Function}>}
  */
 export const GameRow = memo(function GameRowContent({summary, onPress, onLongPress}) {
-    const isNarrow = useIsNarrowLayout();
+    const {isNarrow} = useTextFit();
     const myFaction = useFaction(summary.myFactionId);
     const opponentFaction = useFaction(summary.opponentFactionId);
     const detail =

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, View} from 'react-native';
 import {Card, FactionPanel, getFactionIcon, Icon, Row, Span, Text, Touchable} from 'app/components';
 import {useGameFactions} from 'app/hooks/useGameFactions';
-import {useIsNarrowLayout} from 'app/hooks/useIsNarrowLayout';
+import {useTextFit} from 'app/hooks/useTextFit';
 import {SPACING, TARGET_SIZE} from 'app/theme';
 import {describeOutcome, getSideName} from 'core/games';
 import {joinDetails} from 'core/text';
@@ -28,7 +28,7 @@ function SideBanner({faction, name}) {
 export function LatestGameCard({summary, onPress}) {
     const factions = useGameFactions(summary);
     const {me, opponent} = summary;
-    const isScoreSmall = useIsNarrowLayout() || Math.max(me.score, opponent.score) > 99;
+    const isScoreSmall = useTextFit().isNarrow || Math.max(me.score, opponent.score) > 99;
     const isInProgress = summary.status === 'inProgress';
     const statusText = isInProgress
         ? `In progress · Round ${summary.currentRound}`

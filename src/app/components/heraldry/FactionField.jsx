@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy.js';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import {useIsNarrowLayout} from 'app/hooks/useIsNarrowLayout';
+import {useTextFit} from 'app/hooks/useTextFit';
 import {useRulesManifest} from 'app/hooks';
 import {Field} from '../fields/Field';
 import {Icon} from '../Icon';
@@ -39,7 +39,7 @@ function selectVisibleFactions(factions, {recentFactionIds, factionId, tileCount
 export function FactionField({label, factionId, onSelect, recentFactionIds = [], rowCount = 1, error}) {
     const {factions} = useRulesManifest();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
-    const columnCount = useIsNarrowLayout() ? NARROW_COLUMN_COUNT : COLUMN_COUNT;
+    const columnCount = useTextFit().isNarrow ? NARROW_COLUMN_COUNT : COLUMN_COUNT;
     const visibleFactions = selectVisibleFactions(factions, {
         recentFactionIds,
         factionId,

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {STAGES} from 'core/collection';
 import {formatCount} from 'core/text';
 import {Diamond, Row, Text} from 'app/components';
-import {useIsNarrowLayout} from 'app/hooks/useIsNarrowLayout';
+import {useTextFit} from 'app/hooks/useTextFit';
 import {SPACING} from 'app/theme';
 import {STAGE_APPEARANCES} from './stageAppearances';
 import {StageRing} from './StageRing';
@@ -31,7 +31,7 @@ function LegendRow({stage, modelCount, isNarrow}) {
  * @param {{progress: import('core/collection/progress').Progress}} props
  */
 export function ProgressOverview({progress}) {
-    const isNarrow = useIsNarrowLayout();
+    const {isNarrow} = useTextFit();
     const {battleReadyPercentage, modelCount, modelCountsByStage} = progress;
     return (
         <Row gap={isNarrow ? SPACING.card : 28} style={styles.overview}>

@@ -4,7 +4,7 @@ import {useMemo, useState} from 'react';
 import {Button, Notice, RecordLoader, Screen, ScreenContent, ScreenFooter, Section, showToast} from 'app/components';
 import {ConflictNotice} from 'app/components/sync/ConflictNotice';
 import {useHaptics, useServices} from 'app/hooks';
-import {useIsNarrowLayout} from 'app/hooks/useIsNarrowLayout';
+import {useTextFit} from 'app/hooks/useTextFit';
 import {deriveGameState, deriveOutcome, describeLead, finishGame, formatGameReport, listPlayedRounds} from 'core/games';
 import {DeleteGameSheet} from '../DeleteGameSheet';
 import {ForfeitNotice} from '../ForfeitNotice';
@@ -28,7 +28,7 @@ export function GameReport({record, onBack, onGameClosed}) {
     const {shareSheet} = useServices();
     const dispatch = useGameDispatch(record.id);
     const triggerHaptic = useHaptics();
-    const isNarrow = useIsNarrowLayout();
+    const {isNarrow} = useTextFit();
     const [draftEnding, setDraftEnding] = useState({endReason: 'completed', result: null});
     const [isDeleting, setIsDeleting] = useState(false);
     const game = record.body;

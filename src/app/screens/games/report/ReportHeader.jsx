@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {BannerEntrance, IconButton, Row, Text} from 'app/components';
 import {useGameFactions} from 'app/hooks/useGameFactions';
-import {useIsNarrowLayout} from 'app/hooks/useIsNarrowLayout';
+import {useTextFit} from 'app/hooks/useTextFit';
 import {SPACING} from 'app/theme';
 import {describeGame, describeOutcome, getSideName, getSideSetup, sumPoints} from 'core/games';
 import {PanelPair, ScorePanel} from '../ScorePanels';
@@ -16,7 +16,7 @@ import {PanelPair, ScorePanel} from '../ScorePanels';
  */
 export function ReportHeader({outcome, onBack, onShare}) {
     const insets = useSafeAreaInsets();
-    const longTitleVariant = useIsNarrowLayout() ? 'title' : 'display';
+    const longTitleVariant = useTextFit().isNarrow ? 'title' : 'display';
 
     return (
         <Row gap={0} style={[styles.header, {marginTop: insets.top}]}>
@@ -45,7 +45,7 @@ export function ReportHeader({outcome, onBack, onShare}) {
 export function ReportPanels({state}) {
     const {game} = state;
     const factions = useGameFactions(game);
-    const separator = useIsNarrowLayout() ? '\n' : ' · ';
+    const separator = useTextFit().isNarrow ? '\n' : ' · ';
 
     function renderPanel(side, index) {
         return (

@@ -4,7 +4,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Card, Icon, IconButton, OptionSheet, SelectField, Stepper} from 'app/components';
-import {useIsNarrowLayout} from 'app/hooks/useIsNarrowLayout';
+import {useTextFit} from 'app/hooks/useTextFit';
 import {SPACING} from 'app/theme';
 import {listObjectives, MAX_OBJECTIVE_COUNT, setBattleplan} from 'core/games';
 import {formatCount} from 'core/text';
@@ -45,7 +45,7 @@ export function BattleplanFields(props) {
     const {setup, onChange} = props;
     const {battleplanRules} = setup;
     const battleplans = useSeasonRules(setup)?.battleplans ?? [];
-    const isNarrow = useIsNarrowLayout();
+    const {isNarrow} = useTextFit();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const [hasChosenTyping, setHasChosenTyping] = useState(setup.battleplan !== '');
     const isTyped = !battleplanRules && (hasChosenTyping || setup.battleplan !== '');

@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     container: {marginTop: SPACING.gap},
     rod: {marginHorizontal: -SPACING.gap},
     row: {flexDirection: 'row', gap: 4},
-    banner: {flex: 1, minHeight: 148, paddingTop: SPACING.gap, paddingHorizontal: 10},
+    banner: {flex: 1, minHeight: 148, paddingTop: SPACING.gap, paddingBottom: 28, paddingHorizontal: 10},
     text: {maxWidth: '100%'},
     versus: {justifyContent: 'center', paddingBottom: SPACING.card},
     versusText: {marginTop: -4},

@@ -2,13 +2,14 @@ import sumBy from 'lodash/sumBy.js';
 import Plus from 'lucide-react-native/icons/plus';
 import {View} from 'react-native';
 import {Button, Row, Text, Touchable} from 'app/components';
+import {useTextFit} from 'app/hooks/useTextFit';
 import {createThemedStyles} from 'app/theme';
 import {getTacticRules, listCardStages} from 'core/games';
 import {POSSESSIVES} from '../sideWords';
 import {StageMark} from './StageMark';
 
-/** Three larger labels would run together in half the width of a small phone. */
-const MAX_STAGE_LABEL_SCALE = 1.1;
+/** In a narrow layout, three whole names would run together. */
+const SHORT_STAGE_NAME_LENGTH = 3;
 
 const LABEL_COLORS_BY_STATUS = {
     achieved: 'textSecondary',
@@ -24,6 +25,7 @@ const LABEL_COLORS_BY_STATUS = {
  */
 export function TacticCard({tracker: {state, openSheet}, slot}) {
     const styles = useStyles();
+    const {isNarrow} = useTextFit();
     const {side, slotIndex} = slot;
     const card = state.game.armies[side].cards[slotIndex];
 
@@ -63,13 +65,8 @@ export function TacticCard({tracker: {state, openSheet}, slot}) {
                             <StageMark status={status} points={getTacticRules(state.game).pointsPerTactic} />
                             <View style={[styles.gap, index < stages.length - 1 && styles.connector]} />
                         </Row>
-                        <Text
-                            variant="micro"
-                            color={LABEL_COLORS_BY_STATUS[status]}
-                            align="center"
-                            numberOfLines={1}
-                            maxFontSizeMultiplier={MAX_STAGE_LABEL_SCALE}>
-                            {stage}
+                        <Text variant="micro" color={LABEL_COLORS_BY_STATUS[status]} align="center" numberOfLines={1}>
+                            {isNarrow ? stage.slice(0, SHORT_STAGE_NAME_LENGTH) : stage}
                         </Text>
                     </View>
                 ))}

@@ -4,7 +4,7 @@ import {useEffect, useState} from 'react';
 import {AccessibilityInfo, StyleSheet} from 'react-native';
 import {Button, Icon, Span, Text, Touchable} from 'app/components';
 import {useHaptics} from 'app/hooks';
-import {useIsNarrowLayout} from 'app/hooks/useIsNarrowLayout';
+import {useTextFit} from 'app/hooks/useTextFit';
 import {SPACING, TARGET_SIZE} from 'app/theme';
 import {describeLastAction, undoLastAction} from 'core/games';
 import {joinDetails} from 'core/text';
@@ -64,7 +64,7 @@ export function useUndo({state: {game}, dispatch}) {
  * @param {{undo: Undo, isInline?: boolean}} props With `isInline` it is a link at the end of `LastActionLine`.
  */
 export function UndoButton({undo, isInline = false}) {
-    const isNarrow = useIsNarrowLayout();
+    const {isNarrow} = useTextFit();
     const buttonProps = {label: 'Undo', icon: Undo2, isDisabled: !undo.lastAction, onPress: undo.undoAction};
 
     if (isInline) {

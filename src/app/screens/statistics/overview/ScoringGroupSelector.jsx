@@ -5,7 +5,7 @@ import {StyleSheet} from 'react-native';
 import {Icon, OptionSheet, Span, Text, Touchable} from 'app/components';
 import {useTextFit} from 'app/hooks/useTextFit';
 import {SPACING, TARGET_SIZE} from 'app/theme';
-import {formatCount} from 'core/text';
+import {formatCount, joinDetails} from 'core/text';
 
 /** @typedef {import('core/statistics/scoring').ScoringGroup} ScoringGroup */
 
@@ -51,8 +51,7 @@ export function ScoringGroupSelector({groups, group, onSelect}) {
                     options={groups.map((option) => ({
                         value: option.maxScore,
                         label: option.name,
-                        detail: describeMaxScore(option),
-                        valueText: formatCount(option.gameIds.length, 'game'),
+                        detail: joinDetails([describeMaxScore(option), formatCount(option.gameIds.length, 'game')]),
                     }))}
                     value={group.maxScore}
                     onSelect={onSelect}
