@@ -24,15 +24,20 @@ export function GameSelectionScreen({title, gameIds, onOpenGame, onBack}) {
 
     return (
         <Screen>
-            <ScreenHeader title={title} onBack={onBack} />
+            <ScreenHeader title="Games" onBack={onBack} />
             <GameList
                 summaries={selectedGames}
                 onOpenGame={onOpenGame}
                 bottomPadding={useBottomPadding()}
                 header={
-                    <Text variant="caption" color="textSecondary" align="center">
-                        {joinDetails([formatCount(selectedGames.length, 'game'), describeResults(selectedGames)])}
-                    </Text>
+                    <>
+                        <Text variant="title" role="heading" align="center">
+                            {title}
+                        </Text>
+                        <Text variant="caption" color="textSecondary" align="center">
+                            {joinDetails([formatCount(selectedGames.length, 'game'), describeResults(selectedGames)])}
+                        </Text>
+                    </>
                 }
                 emptyState={
                     <EmptyState icon={Swords} title="No games left here" message="These games have been deleted.">
