@@ -13,7 +13,7 @@ function countUnsyncedRecords(summariesById) {
 }
 
 /**
- * Returns how far the active account's records are synced.
+ * Returns how far the active account's records and photos are synced.
  *
  * @returns {{status: import('core/sync/syncStatus').SyncStatus, pendingCount: number, rejectedCount: number, syncedAt: string | null}}
  */
@@ -21,7 +21,10 @@ export function useSyncStatus() {
     const store = useRecordStore();
     const summariesById = useObservable(store.summariesById);
     const {syncedAt} = useObservable(store.syncState);
-    const activity = useObservable(useServices().sync.activity);
+    const {photos, sync} = useServices();
+    const recordActivity = useObservable(sync.activity);
+    const photoActivity = useObservable(photos.activity);
+    const activity = recordActivity === 'idle' ? photoActivity : recordActivity;
     const sessionStatus = useSession().status;
     const isOnline = useIsOnline();
     const counts = useMemo(() => countUnsyncedRecords(summariesById), [summariesById]);

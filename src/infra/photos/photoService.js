@@ -45,6 +45,9 @@ export function createPhotoService(dependencies) {
     }
 
     return {
+        /** The state of the uploads: `idle`, `syncing`, or `failed` until the retry. */
+        activity: scheduler.activity,
+        uploadPhotos: scheduler.syncNow,
         outcomesById: photoStore.outcomesById,
         attachPhoto: photoStore.attachPhoto,
         loadPhoto: transfers.loadPhoto,

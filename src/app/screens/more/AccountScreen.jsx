@@ -18,9 +18,14 @@ import {DeletionItem} from './DeletionItem';
 import {SignOutItem} from './SignOutItem';
 
 function SyncSection() {
-    const {sync} = useServices();
+    const {photos, sync} = useServices();
     const {status, rejectedCount} = useSyncStatus();
     const isOffline = status === 'offline';
+
+    function syncAccount() {
+        sync.syncNow();
+        photos.uploadPhotos();
+    }
 
     return (
         <Section title="Sync">
@@ -40,7 +45,7 @@ function SyncSection() {
                     titleColor={isOffline ? 'textTertiary' : 'accent'}
                     detail="Changes also sync by themselves."
                     disabled={isOffline}
-                    onPress={sync.syncNow}
+                    onPress={syncAccount}
                 />
                 <CardItem
                     icon={Split}

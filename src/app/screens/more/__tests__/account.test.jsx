@@ -1,7 +1,10 @@
 import {act, screen} from '@testing-library/react-native';
+import {formatPhotoUri} from 'core/collection';
 import {createFakeEnvironment} from 'dev/environment.fake';
+import {createPickedPhoto} from 'dev/photos.fake';
 import {createSeedLists} from 'dev/seed/lists';
 import {createMemoryServer} from 'dev/server/memoryServer';
+import {buildItemRecord} from 'dev/testing/collectionItems';
 import {advanceTime, enterText, pressControl, renderApp} from 'dev/testing/renderApp';
 import {SAMPLE_SNAPSHOT} from 'dev/testing/sampleRules';
 import {createSignedInPorts, TEST_CREDENTIALS} from 'dev/testing/signedInPorts';
@@ -60,6 +63,15 @@ describe('the sync status', () => {
         await openMore();
 
         expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    });
+
+    test('is not “Synced” while a photo fails to upload', async () => {
+        const photoId = ports.environment.createId();
+        await ports.photoFiles.savePhoto(photoId, createPickedPhoto(Uint8Array.of(0xff, 0xd8, 0xff)).uri);
+
+        await openMore({isPremium: true, records: [buildItemRecord({photoUri: formatPhotoUri(photoId)})]});
+
+        expect(screen.getByText('Couldn’t sync · will retry')).toBeOnTheScreen();
     });
 
     test('counts the records that the server refused', async () => {
