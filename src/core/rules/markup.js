@@ -38,3 +38,16 @@ export function parseMarkup(text) {
         .map(parseParagraph)
         .filter(({runs}) => runs.some((run) => run.text.trim()));
 }
+
+/**
+ * Returns the terms that rule text marks as bold or as keywords, such as "Ward (5+)" and "Crit (Mortal)".
+ *
+ * @param {string} text
+ * @returns {string[]}
+ */
+export function listMarkedTerms(text) {
+    return parseMarkup(text)
+        .flatMap(({runs}) => runs)
+        .filter(({isBold, isItalic, isKeyword}) => isKeyword || (isBold && !isItalic))
+        .map((run) => run.text.trim());
+}

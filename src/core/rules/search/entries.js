@@ -1,6 +1,8 @@
+import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import {joinDetails} from '../../text/index.js';
 import {createArmyPage, createRegimentOfRenownLink, createWarscrollLink} from '../links.js';
+import {listMarkedTerms} from '../markup.js';
 import {describeOptionKind, describePastSeasons, findTerrainPoints, getLatestOptionPoints} from '../options.js';
 import {describeSharedWarscroll, formatKeyword} from '../warscrolls.js';
 
@@ -13,7 +15,7 @@ import {describeSharedWarscroll, formatKeyword} from '../warscrolls.js';
  * @property {import('../links').RulesLink} link
  * @property {string} [factionId] Absent for what belongs to no faction, like `grandAlliance`.
  * @property {string} [grandAlliance]
- * @property {string[]} [tags] Keywords, weapon names and weapon abilities.
+ * @property {string[]} [tags] A warscroll's keywords and weapons, or the terms in an ability's text.
  * @property {number} [points]
  * @property {boolean} [isLegends]
  * @property {import('../../ports/apiSchema').Warscroll} [warscroll] In the group `warscrolls` only.
@@ -29,11 +31,16 @@ export const SEARCH_GROUP_TITLES = {
     reference: 'Reference',
 };
 
+function listAbilityTags({declare = '', body, keywords = []}) {
+    return [...new Set([...listMarkedTerms(body), ...listMarkedTerms(declare), ...keywords.map(formatKeyword)])];
+}
+
 function createAbilityEntry(ability, {sourceName, subtitle, relatedPages}) {
     return {
         group: ability.kind === 'spell' || ability.kind === 'prayer' ? 'spells' : 'abilities',
         title: ability.title,
         detail: sourceName,
+        tags: listAbilityTags(ability),
         link: {type: 'abilities', title: sourceName, subtitle, abilities: [ability], relatedPages},
     };
 }
@@ -90,11 +97,13 @@ function listOptionEntries(option, {seasons, ownerName, relatedPages}) {
         relatedPages,
         note: option.restrictionText,
     };
+    const [sameNameAbilities, otherAbilities] = partition(option.rules, ({title}) => title === option.name);
+    const tags = sameNameAbilities.flatMap(listAbilityTags);
     return [
-        {group, title: option.name, detail, link, points, isLegends: option.isLegends},
-        ...option.rules
-            .filter((ability) => ability.title !== option.name)
-            .map((ability) => createAbilityEntry(ability, {sourceName: option.name, subtitle, relatedPages})),
+        {group, title: option.name, detail, link, tags, points, isLegends: option.isLegends},
+        ...otherAbilities.map((ability) =>
+            createAbilityEntry(ability, {sourceName: option.name, subtitle, relatedPages}),
+        ),
     ];
 }
 

@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk.js';
+import memoize from 'lodash/memoize.js';
 import MiniSearch from 'minisearch';
 import {listFactionEntries, listSharedEntries} from './entries.js';
 import {listReferenceEntries} from './referenceEntries.js';
@@ -10,10 +11,15 @@ import {tokenizeText} from './terms.js';
  * @property {import('./entries').SearchEntry[]} entries An entry's id is its index.
  * @property {string[]} normalizedTitles In the order of `entries`.
  * @property {Map<string, Set<string>>} titleWordsByInitial
+ * @property {Map<string, Set<number>>} entryIdsByNormalizedTag
  */
 
 /** Entries indexed between two yields to the event loop. One chunk takes less than a frame. */
 const CHUNK_SIZE = 50;
+
+function addToSet(setsByKey, key, value) {
+    setsByKey.set(key, (setsByKey.get(key) ?? new Set()).add(value));
+}
 
 /**
  * Builds the search index one faction at a time, in chunks, so that input is handled meanwhile.
@@ -28,14 +34,15 @@ export async function buildSearchIndex({sharedRules, factionIds, loadFactionRule
     const entries = [];
     const normalizedTitles = [];
     const titleWordsByInitial = new Map();
+    const entryIdsByNormalizedTag = new Map();
+    const normalizeTag = memoize((tag) => tokenizeText(tag).join(' '));
     const engine = new MiniSearch({fields: ['title', 'tags'], tokenize: tokenizeText, processTerm: (term) => term});
 
-    function addTitle({title}) {
+    function addToLookupTables({id, title, tags = []}) {
         const words = tokenizeText(title);
         normalizedTitles.push(words.join(' '));
-        words.forEach((word) =>
-            titleWordsByInitial.set(word[0], (titleWordsByInitial.get(word[0]) ?? new Set()).add(word)),
-        );
+        words.forEach((word) => addToSet(titleWordsByInitial, word[0], word));
+        tags.forEach((tag) => addToSet(entryIdsByNormalizedTag, normalizeTag(tag), id));
     }
 
     async function addEntries(newEntries) {
@@ -44,7 +51,7 @@ export async function buildSearchIndex({sharedRules, factionIds, loadFactionRule
             // `addAllAsync` yields to the event loop before it indexes.
             await engine.addAllAsync(documents, {chunkSize: documents.length});
             entries.push(...documents);
-            documents.forEach(addTitle);
+            documents.forEach(addToLookupTables);
         }
     }
 
@@ -53,5 +60,5 @@ export async function buildSearchIndex({sharedRules, factionIds, loadFactionRule
     }
     await addEntries(listSharedEntries(sharedRules, factionIds[0]));
     await addEntries(listReferenceEntries(sharedRules));
-    return {engine, entries, normalizedTitles, titleWordsByInitial};
+    return {engine, entries, normalizedTitles, titleWordsByInitial, entryIdsByNormalizedTag};
 }

@@ -12,6 +12,9 @@ const TITLE_BOOST = 8;
 const TITLE_START_BOOST = 4;
 const LEGENDS_BOOST = 0.5;
 
+/** For a query of several words that is one whole tag, such as "strike first". */
+const TAG_PHRASE_BOOST = 8;
+
 /** Edits allowed per character of a term. */
 const TYPO_TOLERANCE = 0.25;
 const NEAREST_TOLERANCE = 0.45;
@@ -20,8 +23,10 @@ const MAX_TYPOS_PER_TERM = 2;
 /** Each fuzzy term traverses much of the index, so their number bounds the duration of a keystroke. */
 const MAX_FUZZY_TERM_COUNT = 2;
 
-function findMatches({engine, entries, normalizedTitles}, terms, {grandAlliance, group}, searchOptions) {
+function findMatches(index, terms, {grandAlliance, group}, searchOptions) {
+    const {engine, entries, normalizedTitles, entryIdsByNormalizedTag} = index;
     const normalizedQuery = terms.join(' ');
+    const phraseEntryIds = terms.length > 1 ? entryIdsByNormalizedTag.get(normalizedQuery) : undefined;
 
     // A boost of 0 excludes an entry before it is scored.
     function getEntryBoost(id) {
@@ -32,6 +37,7 @@ function findMatches({engine, entries, normalizedTitles}, terms, {grandAlliance,
         }
         return (
             (entry.isLegends ? LEGENDS_BOOST : 1) *
+            (phraseEntryIds?.has(id) ? TAG_PHRASE_BOOST : 1) *
             (normalizedTitles[id].startsWith(normalizedQuery) ? TITLE_START_BOOST : 1)
         );
     }
@@ -119,14 +125,15 @@ export function findNearestTitle(index, query) {
 }
 
 /**
- * Returns the tags that explain a result: for each term that its title lacks, the first tag that has it.
+ * Returns the tags that explain a result: one that has every term, or else one for each term that its title lacks.
  *
  * @param {SearchResult} result
  * @returns {string[]}
  */
-export function listMatchedTags({entry, terms}) {
-    const tags = terms
-        .filter((term) => !containsTerm(`${entry.title} ${entry.detail}`, term))
-        .flatMap((term) => entry.tags?.find((tag) => containsTerm(tag, term)) ?? []);
-    return [...new Set(tags)];
+export function listMatchedTags({entry: {title, detail, tags = []}, terms}) {
+    const completeTag = tags.find((tag) => terms.every((term) => containsTerm(tag, term)));
+    const matchedTags = terms
+        .filter((term) => !containsTerm(`${title} ${detail}`, term))
+        .flatMap((term) => completeTag ?? tags.find((tag) => containsTerm(tag, term)) ?? []);
+    return [...new Set(matchedTags)];
 }

@@ -53,6 +53,16 @@ test('names the keyword by which a warscroll matched', () => {
     expect(listMatchedTags(result)).toEqual(['Wizard (1)']);
 });
 
+test.each([
+    ['strike-first', 'abilities', 'Strike-first'],
+    ['ward 5+', 'abilities', 'Ward (5+)'],
+    ['ward 5+', 'spells', 'Ward (5+)'],
+    ['ward 5+', 'enhancements', 'Ward (5+)'],
+    ['rampage', 'abilities', 'Rampage'],
+])('%s finds the %s whose text has %s', (query, group, expectedTag) => {
+    expect(listMatchedTags(listResults(query, {group})[0])).toEqual([expectedTag]);
+});
+
 test('grandAlliance excludes the other alliances', () => {
     expect(listTitles('riders', {grandAlliance: 'Death', group: 'warscrolls'})).toEqual(['Kelpie Riders']);
 });
