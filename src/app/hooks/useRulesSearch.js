@@ -31,16 +31,16 @@ export function useSearchIndex({isEnabled = true} = {}) {
  * Searches every faction's warscrolls by name, keyword and weapon.
  *
  * @param {string} query
- * @returns {{isActive: boolean, isPending: boolean, isError: boolean, results: import('core/rules/search/searchRules').SearchResult[]}}
+ * @returns {{isActive: boolean, isPending: boolean, isError: boolean, refetch: () => void, results: import('core/rules/search/searchRules').SearchResult[]}}
  *     `isActive` is false while the query is too short to search for.
  */
 export function useWarscrollSearch(query) {
-    const {data: index, isPending, isError} = useSearchIndex();
+    const {data: index, isPending, isError, refetch} = useSearchIndex();
     const deferredQuery = useDeferredValue(query);
     const results = useMemo(
         () => (index && searchRules(index, deferredQuery, {group: 'warscrolls'})[0]?.results) ?? [],
         [index, deferredQuery],
     );
 
-    return {isActive: tokenizeQuery(deferredQuery).length > 0, isPending, isError, results};
+    return {isActive: tokenizeQuery(deferredQuery).length > 0, isPending, isError, refetch, results};
 }

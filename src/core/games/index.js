@@ -5,6 +5,7 @@ export * from './descriptions.js';
 export {recordAction, undoLastAction} from './events.js';
 export {findSeizedTurnWithTactics, forfeitTactics} from './forfeits.js';
 export * from './history.js';
+export * from './objectiveCount.js';
 export {CONTROL_LABELS, getObjectiveControl, listObjectives, toggleObjective} from './objectives.js';
 export * from './phases.js';
 export * from './points.js';

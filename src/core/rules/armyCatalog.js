@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import {createTextFilter, normalizeName} from '../text/index.js';
-import {describePastSeasons, findTerrainPoints, getOptionTableName} from './options.js';
+import {describePastSeasons, findProvidingOption, findTerrainPoints, getOptionTableName} from './options.js';
 import {getUnitTypeKeyword} from './warscrolls.js';
 
 /** @typedef {import('./factionRules').FactionRules} FactionRules */
@@ -37,8 +37,18 @@ function listOptions(rules, army) {
     return army.optionIds.map((id) => rules.optionsById.get(id));
 }
 
+/** A manifestation that is in no lore is summoned by a unit's own ability. */
+function listUnitManifestationIds(rules) {
+    return rules.faction.warscrolls
+        .filter((warscroll) => warscroll.kind === 'manifestation' && !findProvidingOption(rules, warscroll))
+        .map(({id}) => id);
+}
+
 function listWarscrolls(rules, army) {
-    const optionWarscrollIds = new Set(listOptions(rules, army).flatMap((option) => option.warscrollIds));
+    const otherWarscrollIds = new Set([
+        ...listOptions(rules, army).flatMap((option) => option.warscrollIds),
+        ...(army.isArmyOfRenown ? [] : listUnitManifestationIds(rules)),
+    ]);
     return [
         ...army.units.map((armyUnit) => ({
             id: armyUnit.id,
@@ -47,7 +57,7 @@ function listWarscrolls(rules, army) {
             warscroll: rules.warscrollsById.get(armyUnit.warscrollId),
             armyUnit,
         })),
-        ...[...optionWarscrollIds]
+        ...[...otherWarscrollIds]
             .map((id) => rules.warscrollsById.get(id))
             .filter((warscroll) => warscroll.factionId !== null)
             .map((warscroll) => ({

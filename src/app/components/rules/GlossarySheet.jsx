@@ -2,6 +2,7 @@ import {findGlossaryEntry} from 'core/rules';
 import {useSharedRules} from 'app/hooks';
 import {Card} from '../cards/Card';
 import {LoadingState} from '../feedback/LoadingState';
+import {Notice} from '../feedback/Notice';
 import {BottomSheet} from '../sheets/BottomSheet';
 import {Text} from '../Text';
 import {RuleMarkup} from './RuleMarkup';
@@ -33,21 +34,29 @@ export function GlossaryCard({term, body}) {
  * @param {string} props.fallbackText Shown for a term that the glossary lacks.
  */
 export function GlossarySheet({title, terms, fallbackText, ...sheetProps}) {
-    const glossary = useSharedRules().data?.glossary;
+    const {data: sharedRules, isError, refetch} = useSharedRules();
+
+    function renderContent() {
+        if (isError) {
+            return (
+                <Notice tone="danger" title="The glossary couldn’t be read" actionLabel="Retry" onAction={refetch} />
+            );
+        }
+        if (!sharedRules) {
+            return <LoadingState rowCount={terms.length} />;
+        }
+        return terms.map((term) => (
+            <GlossaryCard
+                key={term}
+                term={term === title ? undefined : term}
+                body={findGlossaryEntry(sharedRules.glossary, term)?.body ?? fallbackText}
+            />
+        ));
+    }
 
     return (
         <BottomSheet title={title} {...sheetProps}>
-            {glossary ? (
-                terms.map((term) => (
-                    <GlossaryCard
-                        key={term}
-                        term={term === title ? undefined : term}
-                        body={findGlossaryEntry(glossary, term)?.body ?? fallbackText}
-                    />
-                ))
-            ) : (
-                <LoadingState rowCount={terms.length} />
-            )}
+            {renderContent()}
         </BottomSheet>
     );
 }

@@ -10,9 +10,18 @@ import {openTab} from '../tabs';
 const ROUTE_NAMES_BY_LINK_TYPE = {faction: 'Faction', warscroll: 'Warscroll'};
 const ROUTE_NAMES_BY_REFERENCE = {quickReference: 'QuickReference', season: 'SeasonRules', glossary: 'Glossary'};
 
-/** Uses `push`, because `navigate` would replace the params of a current route that has the same name. */
+/** `navigate` would replace the params of a current route of the same name. The focus check ignores a second tap. */
+function pushRoute(navigation, name, params) {
+    if (navigation.isFocused()) {
+        navigation.push(name, params);
+    }
+}
+
 function usePageOpener(navigation) {
-    return useCallback(({type, ...params}) => navigation.push(ROUTE_NAMES_BY_LINK_TYPE[type], params), [navigation]);
+    return useCallback(
+        ({type, ...params}) => pushRoute(navigation, ROUTE_NAMES_BY_LINK_TYPE[type], params),
+        [navigation],
+    );
 }
 
 function RulesRoute({navigation}) {
@@ -32,7 +41,7 @@ function WarscrollRoute({route, navigation}) {
         <WarscrollScreen
             link={link}
             onOpenPage={usePageOpener(navigation)}
-            onOpenCalculator={(sides) => navigation.push('DamageOdds', sides)}
+            onOpenCalculator={(sides) => navigation.navigate('DamageOdds', sides)}
             onOpenList={(listId) => openTab(navigation, 'Lists', {name: 'ListEditor', params: {listId}})}
             onBack={navigation.goBack}
         />

@@ -26,6 +26,12 @@ test('groups warscrolls by type, heroes first', () => {
     ]);
 });
 
+test('lists a manifestation that is in no lore', () => {
+    const groups = groupArmyWarscrolls({...rules, optionsById: new Map()}, {...army, optionIds: []}, '');
+
+    expect(listNames(groups.at(-1))).toEqual(['Sentinel Flame']);
+});
+
 test('sorts a Legends unit last, whatever its name', () => {
     const units = army.units.map((unit) => ({...unit, isLegends: unit.name === 'Beacon Marshal'}));
 

@@ -23,7 +23,7 @@ function ModifierStepper({name, noun, value, ...stepperProps}) {
 
 function AttackerModifiers({modifiers, onChange}) {
     return (
-        <Section title="Bonuses" caption="Not for Companion weapons">
+        <Section title="Bonuses" caption="Not for Companions">
             <Card>
                 <StepperGrid>
                     {WEAPON_MODIFIER_NAMES.map((name) => (

@@ -28,7 +28,7 @@ function UnavailableUnit({loadedSide, onChoose}) {
         <Notice
             tone="warning"
             title="This unit is no longer in the rules data"
-            actionLabel="Choose another"
+            actionLabel="Change"
             onAction={onChoose}
         />
     );

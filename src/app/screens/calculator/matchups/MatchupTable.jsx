@@ -7,7 +7,7 @@ import {createThemedStyles, SPACING} from 'app/theme';
 import {MatchupCell, MatchupLegend} from './MatchupCell';
 
 /** @typedef {import('core/damage/combatants').Combatant} Combatant */
-/** @typedef {ReturnType<typeof useTableLayout>} TableLayout */
+/** @typedef {ReturnType<typeof useMatchupLayout>} MatchupLayout */
 
 const LABEL_WIDTH = 112;
 const COLUMN_WIDTH = 72;
@@ -19,7 +19,7 @@ const ROW_HEIGHT = 46;
  *
  * @returns {{labelWidth: number, columnWidth: number, rowHeight: number, onScroll: Function, headingStyle: object}}
  */
-export function useTableLayout() {
+export function useMatchupLayout() {
     const {width} = useWindowDimensions();
     const scale = Math.max(1, useTextFit().scale);
     const [offset] = useState(() => new Animated.Value(0));
@@ -39,7 +39,7 @@ export function useTableLayout() {
 /**
  * The targets' names and remaining health.
  *
- * @type {React.FC<{targets: Combatant[], layout: TableLayout}>}
+ * @type {React.FC<{targets: Combatant[], layout: MatchupLayout}>}
  */
 export const MatchupHeadings = memo(function MatchupHeadingsContent({targets, layout}) {
     const styles = useStyles();
@@ -92,7 +92,7 @@ function RowLabel({row: {attacker, isPartial}, height}) {
  *
  * @type {React.FC<{
  *     grid: import('core/damage/matchups').MatchupGrid,
- *     layout: TableLayout,
+ *     layout: MatchupLayout,
  *     onSelect: (attacker: Combatant, target: Combatant) => void,
  * }>}
  */

@@ -4,7 +4,7 @@ import {calculateMatchupGrid, createOddsRequest, MAX_GRID_SIZE} from 'core/damag
 import {FilterChip, Notice, Row, SCROLL_PROPS, SegmentedControl, useBottomPadding} from 'app/components';
 import {SPACING} from 'app/theme';
 import {WEAPON_KIND_OPTIONS} from '../weaponKinds';
-import {MatchupHeadings, MatchupRows, useTableLayout} from './MatchupTable';
+import {MatchupHeadings, MatchupRows, useMatchupLayout} from './MatchupTable';
 
 const DIRECTION_OPTIONS = [
     {value: false, label: 'You attack'},
@@ -67,7 +67,7 @@ function GridNotice({grid, isRanged}) {
  */
 export function MatchupsView({ownCombatants, opposingCombatants, onOpenOdds, header}) {
     const paddingBottom = useBottomPadding();
-    const layout = useTableLayout();
+    const layout = useMatchupLayout();
     const [options, setOptions] = useState({isReversed: false, isRanged: false, hasCharged: false});
     const {isReversed, isRanged, hasCharged} = useDeferredValue(options);
     const attackers = isReversed ? opposingCombatants : ownCombatants;

@@ -29,6 +29,7 @@ export function DistributionChart({odds, targetName = 'the unit'}) {
     // A bin of earlier odds is not in this histogram, so a change of input clears the selection.
     const selectedIndex = histogram.includes(touchedBin) ? histogram.indexOf(touchedBin) : null;
     const readout = selectedIndex === null ? describeTypicalDamage(typicalDamage) : describeBin(touchedBin);
+    const hasDestroyingBar = histogram.at(-1).minDamage >= destroyDamage;
 
     function selectBin(index) {
         setTouchedBin(histogram[clamp(index, 0, histogram.length - 1)]);
@@ -44,7 +45,7 @@ export function DistributionChart({odds, targetName = 'the unit'}) {
 
     return (
         <View style={styles.chart}>
-            <Text variant="badge" color="accent" align="right" numberOfLines={1}>
+            <Text variant="badge" color={hasDestroyingBar ? 'accent' : 'textTertiary'} align="right" numberOfLines={1}>
                 {destroyDamage}+ damage destroys {targetName}
             </Text>
             <View

@@ -21,7 +21,12 @@ function Column({heading, values, color, ...viewProps}) {
                 {heading}
             </Text>
             {values.map((value, index) => (
-                <Text key={index} variant="strong" color={color} numberOfLines={1} adjustsFontSizeToFit>
+                <Text
+                    key={index}
+                    variant={values.length > 1 ? 'label' : 'strong'}
+                    color={color}
+                    numberOfLines={1}
+                    adjustsFontSizeToFit>
                     {value}
                 </Text>
             ))}

@@ -23,7 +23,8 @@ function EmptyContent({status, notice}) {
             <Notice
                 tone="danger"
                 title="The units couldn’t be read"
-                detail="Close this sheet and try again."
+                actionLabel="Retry"
+                onAction={status.refetch}
                 style={styles.empty}
             />
         );
@@ -66,7 +67,7 @@ export function GroupItem({factionId, isOpen = false, ...itemProps}) {
  * @param {{title?: string, data: Item[]}[]} props.sections
  * @param {(item: Item) => React.ReactNode} props.renderRow
  * @param {{title: string, detail?: string}} props.emptyNotice
- * @param {{isPending: boolean, isError: boolean}} [props.status]
+ * @param {{isPending: boolean, isError: boolean, refetch: () => void}} [props.status]
  * @param {React.ReactElement} [props.header]
  */
 export function PickerList({sections, renderRow, emptyNotice, status, header}) {

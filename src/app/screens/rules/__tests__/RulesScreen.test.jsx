@@ -95,3 +95,23 @@ test('a season chip shows that season’s battleplans', async () => {
 
     expect(screen.getByText('Border War')).toBeOnTheScreen();
 });
+
+test('a battleplan counts only the objectives that exist at the same time', async () => {
+    await searchFor('the vice');
+
+    await pressControl(/^The Vice, /);
+
+    expect(screen.getByText('Battleplan · 2024-25 · 1–4 objectives')).toBeOnTheScreen();
+});
+
+test('a double tap on a faction opens one screen', async () => {
+    await searchFor('');
+    const button = screen.getByRole('button', {name: 'Gloamtide Court'});
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await advanceTime();
+    await pressControl('Back');
+
+    expect(screen.getByLabelText(SEARCH_LABEL)).toBeOnTheScreen();
+});

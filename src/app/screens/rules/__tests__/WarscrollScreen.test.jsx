@@ -10,10 +10,11 @@ const SNAPSHOT_WITHOUT_FACTION = {
 };
 
 async function openWarscroll(ports) {
-    await renderApp({ports});
+    const services = await renderApp({ports});
     await pressControl('Rules', 'tab');
     await pressControl('Gloamtide Court');
     await pressControl(/^Queen Maren/);
+    return services;
 }
 
 async function openBookmarks(options) {
@@ -36,6 +37,16 @@ test.each([
     await pressControl(controlName);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('Retry explains a keyword after a failed read of the glossary', async () => {
+    const services = await openWarscroll();
+    jest.spyOn(services.rules, 'loadSnapshot').mockRejectedValueOnce(new Error('read failed'));
+    await pressControl('Death');
+
+    await pressControl('Retry');
+
+    expect(screen.getByText(/no rule of its own/)).toBeOnTheScreen();
 });
 
 test('Use in calculator makes the unit the attacker', async () => {

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import {formatCount, joinDetails, joinNames} from 'core/text';
+import {describeObjectiveCount} from 'core/games';
+import {joinDetails, joinNames} from 'core/text';
 import {BottomSheet, Card, CardItem, Diamond, Notice, Row, Section, StatusBadge, Text} from 'app/components';
 import {RuleMarkup} from 'app/components/rules/RuleMarkup';
 import {SPACING} from 'app/theme';
@@ -88,7 +89,7 @@ export function BattleplanSheet({battleplan, season, onClose}) {
     return (
         <BottomSheet
             title={name}
-            subtitle={joinDetails(['Battleplan', season.id, formatCount(objectives.length, 'objective')])}
+            subtitle={joinDetails(['Battleplan', season.id, describeObjectiveCount(battleplan, season)])}
             onClose={onClose}>
             <Section title="Scoring" caption={`Up to ${maxPointsPerTurn} VP a turn`}>
                 <Card>

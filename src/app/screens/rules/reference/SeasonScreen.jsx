@@ -1,6 +1,7 @@
 import {useState} from 'react';
+import {describeObjectiveCount} from 'core/games';
 import {getCurrentSeason} from 'core/rules';
-import {formatCount, joinDetails} from 'core/text';
+import {joinDetails} from 'core/text';
 import {Card, CardItem, ChipRow, FilterChip, Screen, ScreenContent, ScreenHeader, Section} from 'app/components';
 import {useRulesManifest} from 'app/hooks';
 import {BattleplanSheet, TacticCardSheet} from './ReferenceSheets';
@@ -48,7 +49,7 @@ export function SeasonScreen({onBack}) {
                             <CardItem
                                 key={battleplan.id}
                                 title={battleplan.name}
-                                valueText={formatCount(battleplan.objectives.length, 'objective')}
+                                valueText={describeObjectiveCount(battleplan, season)}
                                 hasChevron
                                 onPress={() => setOpenBattleplan(battleplan)}
                             />

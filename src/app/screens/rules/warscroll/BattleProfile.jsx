@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {REINFORCEMENT_MULTIPLIER} from 'core/armyLists';
 import {listUnitNotes} from 'core/rules';
 import {formatCount, joinDetails} from 'core/text';
 import {Card, Row, Section, Text} from 'app/components';
@@ -9,7 +10,10 @@ function listFacts(warscroll, armyUnit) {
     const canReinforce = armyUnit?.unitSizeMax > armyUnit?.unitSizeMin;
     return [
         {label: 'Unit size', value: describeSize(armyUnit?.unitSizeMin ?? warscroll.modelCount, armyUnit?.points)},
-        {label: 'Reinforced', value: canReinforce && describeSize(armyUnit.unitSizeMax, 2 * armyUnit.points)},
+        {
+            label: 'Reinforced',
+            value: canReinforce && describeSize(armyUnit.unitSizeMax, REINFORCEMENT_MULTIPLIER * armyUnit.points),
+        },
         {label: 'Base size', value: warscroll.baseSizes.join(', ')},
     ].filter(({value}) => value);
 }
