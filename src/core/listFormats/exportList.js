@@ -30,7 +30,9 @@ function formatUnit(unit, {allowLegends}) {
         ...weaponOptions.map(({id, name}) => `${unit.weaponOptionCounts[id]}x ${name}`),
         allowLegends && unit.armyUnit?.isLegends && 'Legends',
     ];
-    return joinLines([`${unit.name} (${unit.points})`, ...details.filter(Boolean).map((detail) => `• ${detail}`)]);
+    // Without its profile, only the model count tells whether a unit is reinforced.
+    const name = !unit.armyUnit && unit.size > 1 ? `${unit.size} x ${unit.name}` : unit.name;
+    return joinLines([`${name} (${unit.points})`, ...details.filter(Boolean).map((detail) => `• ${detail}`)]);
 }
 
 function formatHeader(resolvedList) {

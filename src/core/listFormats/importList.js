@@ -86,8 +86,11 @@ function buildList(draft, emptyList, environment) {
     return {list, printedPointsById};
 }
 
-function countUnlistedPoints({entries, printedPoints}, list) {
-    const unlistedPoints = printedPoints - sumBy(entries, (entry) => entry.points ?? 0) - list.savedAuxiliarySurcharge;
+function countUnlistedPoints({entries, printedPoints}, list, printedPointsById) {
+    const entryPoints = sumBy(entries, (entry) => entry.points ?? 0);
+    // A typed line can have no cost, or the cost of one of its copies.
+    const unitPoints = sumBy(list.units, (unit) => printedPointsById.get(unit.id) ?? unit.savedPoints);
+    const unlistedPoints = printedPoints - Math.max(entryPoints, unitPoints) - list.savedAuxiliarySurcharge;
     return unlistedPoints > MAX_UNPRINTED_OPTION_POINTS ? unlistedPoints : 0;
 }
 
@@ -127,7 +130,7 @@ export function importList(sourceList, snapshot, environment, corrections = new 
 
     const built = buildList(draft, createDraftList(draft, sourceList, factionRules), environment);
     const list = markListReviewed(built.list, factionRules);
-    const unlistedPoints = sourceList.isLink ? 0 : countUnlistedPoints(sourceList, list);
+    const unlistedPoints = sourceList.isLink ? 0 : countUnlistedPoints(sourceList, list, built.printedPointsById);
     if (countUnitLines(draft) === 0 && (sourceList.printedPoints === null || unlistedPoints > 0)) {
         throw new ListImportError(unlistedPoints > 0 ? 'truncated' : 'notAList');
     }

@@ -17,6 +17,10 @@ describe('text export', () => {
         expect(formatListText(resolvedList).split('Created with Warhost')[0]).toBe(expectedBody);
     });
 
+    test('prints model counts once the faction has left the rules', () => {
+        expect(formatListText(resolveList(resolvedList.list, null))).toContain('\n10 x Bastion Guard (380)\n');
+    });
+
     test('leaves out the list’s and the units’ notes', () => {
         const {list, factionRules} = resolvedList;
         const annotatedList = {...list, notes: 'secret', units: list.units.map((unit) => ({...unit, notes: 'secret'}))};

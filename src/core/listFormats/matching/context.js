@@ -1,9 +1,12 @@
 import memoize from 'lodash/memoize.js';
 import uniq from 'lodash/uniq.js';
+import without from 'lodash/without.js';
 import {getCurrentSeason} from '../../rules/index.js';
+import {removeTrailingNote} from '../reading/textEntries.js';
 import {createDraft} from './draft.js';
 import {analyzeName, findByName, indexNames} from './names.js';
 import {createUnitFinder} from './unitFinder.js';
+import {joinWrappedEntries} from './wrappedEntries.js';
 
 /**
  * The look-up tables of one army, and the draft that the matchers fill.
@@ -13,7 +16,12 @@ import {createUnitFinder} from './unitFinder.js';
 
 /** @typedef {import('../reading/parsedList.js').ParsedEntry & {analyzedName: import('./names.js').AnalyzedName}} Entry */
 
-const TRAILING_NOTE_PATTERN = / \([^()]*\)$/;
+const LEADING_LABEL_PATTERN = /^[\p{L} ]{3,30}?(?::| \p{Pd}) /u;
+
+/** Returns a printed name, then that name without a player's note, then without a label such as `Artefact:`. */
+function listNameForms(printedName) {
+    return uniq([printedName, removeTrailingNote(printedName), printedName.replace(LEADING_LABEL_PATTERN, '')]);
+}
 
 /**
  * Returns a function that gives the current names for an alias, or none.
@@ -33,8 +41,10 @@ function indexOptions(factionRules, army) {
 /** A name that is both a formation and an Army of Renown means the formation, unless the list says otherwise. */
 function findArmyOfRenown(entry, parsedList, factionRules) {
     const [mainArmy, ...armiesOfRenown] = factionRules.armiesById.values();
-    const [army] = findByName(indexNames(armiesOfRenown), entry.analyzedName);
-    const isFormation = army && findByName(indexOptions(factionRules, mainArmy), entry.analyzedName).length > 0;
+    const [army] = listNameForms(entry.name).flatMap((name) =>
+        findByName(indexNames(armiesOfRenown), analyzeName(name)),
+    );
+    const isFormation = army && findByName(indexOptions(factionRules, mainArmy), analyzeName(army.name)).length > 0;
     return isFormation && !parsedList.isArmyOfRenown ? undefined : army;
 }
 
@@ -71,6 +81,7 @@ export function createMatchContext(parsedList, factionRules, {aliases, correctio
         : factionRules.armiesById.get(factionRules.faction.id);
     const season =
         factionRules.seasonsById.get(parsedList.seasonId) ?? inferSeason(entries, army, factionRules.seasons);
+    const unitFinder = createUnitFinder(factionRules, army, resolveAlias);
 
     return {
         draft: createDraft(parsedList, army, season),
@@ -79,19 +90,15 @@ export function createMatchContext(parsedList, factionRules, {aliases, correctio
         hasCosts: entries.some((entry) => entry.points !== null),
         hasRegiments: entries.some((entry) => entry.section === 'regiment'),
         /** @type {Entry[]} */
-        entries: entries.filter((entry) => entry !== armyEntry),
-        unitFinder: createUnitFinder(factionRules, army, resolveAlias),
+        entries: joinWrappedEntries(without(entries, armyEntry), {unitFinder, analyzePrintedName}),
+        unitFinder,
         optionIndex: indexOptions(factionRules, army),
         analyzePrintedName,
-        /** Looks up a printed name, then its alias, then the name without a player's note in parentheses. */
+        /** Looks up a printed name, then its alias, then its other forms. */
         findItems(index, printedName) {
-            const name = analyzePrintedName(printedName);
-            const names = [
-                name,
-                ...resolveAlias(name).map(analyzeName),
-                analyzePrintedName(printedName.replace(TRAILING_NOTE_PATTERN, '')),
-            ];
-            return uniq(names).flatMap((candidate) => findByName(index, candidate));
+            const [name, ...otherForms] = listNameForms(printedName).map((form) => analyzePrintedName(form));
+            const names = [name, ...resolveAlias(name).map(analyzeName), ...otherForms];
+            return names.flatMap((candidate) => findByName(index, candidate));
         },
     };
 }

@@ -32,8 +32,10 @@ export function inferFactionId(parsedList, snapshot) {
         const name = analyzeName(entry.name);
         return [name, ...resolveAlias(name).map(analyzeName)].map(({key}) => key);
     });
-    const scores = snapshot.factions.map((faction) => max(faction.armies.map((army) => scoreArmy(army, keySets))));
-    const bestScore = max(scores) ?? 0;
+    const candidates = snapshot.factions.flatMap(({id, armies}) =>
+        armies.map((army) => ({factionId: id, armyName: army.name, score: scoreArmy(army, keySets)})),
+    );
+    const bestScore = max(candidates.map(({score}) => score)) ?? 0;
     const pricedCount = entries.filter((entry) => entry.points !== null).length;
 
     if (bestScore <= 0 || Math.ceil(bestScore) < pricedCount * MIN_MATCHED_FRACTION) {
@@ -41,8 +43,10 @@ export function inferFactionId(parsedList, snapshot) {
             factionName: parsedList.factionName,
         });
     }
-    if (scores.indexOf(bestScore) !== scores.lastIndexOf(bestScore)) {
+    // Several factions can offer the same Army of Renown, and any of them gives the same list.
+    const [best, ...tiedCandidates] = candidates.filter(({score}) => score === bestScore);
+    if (tiedCandidates.some(({factionId, armyName}) => factionId !== best.factionId && armyName !== best.armyName)) {
         throw new ListImportError('ambiguousFaction');
     }
-    return snapshot.factions[scores.indexOf(bestScore)].id;
+    return best.factionId;
 }

@@ -38,7 +38,8 @@ function tryExpectedOptions(context, entry, parent) {
 }
 
 function tryUnits(context, entry, parent) {
-    const isCandidate = canBeUnit(entry, parent) && entry.section !== 'regimentOfRenown';
+    const areUnitsBulleted = parent.entry?.isNested;
+    const isCandidate = (areUnitsBulleted || canBeUnit(entry, parent)) && entry.section !== 'regimentOfRenown';
     return isCandidate ? matchUnits(context, entry, parent, context.unitFinder.findUnits) : null;
 }
 

@@ -2,7 +2,7 @@ import {removeCosts} from '../reading/textEntries.js';
 import {addSkippedOption} from './draft.js';
 import {findNearest, indexNames} from './names.js';
 
-const SEPARATOR_PATTERN = /( ?[,;] ?| and | & )/i;
+const SEPARATOR_PATTERN = /( ?[,;/+|] ?| and | & )/i;
 
 /** The most separators that one name is expected to contain. */
 const MAX_INNER_SEPARATOR_COUNT = 2;

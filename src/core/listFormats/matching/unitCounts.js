@@ -17,13 +17,17 @@ function isCostOf(points, expectedPoints) {
  */
 export function interpretCounts({count, points, section, analyzedName}, armyUnit) {
     const {unitSizeMin, unitSizeMax} = armyUnit;
-    const isModelCount = count >= unitSizeMin / 2 && count <= unitSizeMax && analyzedName.modelCount === null;
+    const isPricedAsCopies = unitSizeMin > 1 && points > 0 && isCostOf(points, count * armyUnit.points);
+    const isModelCount =
+        count >= unitSizeMin / 2 && count <= unitSizeMax && analyzedName.modelCount === null && !isPricedAsCopies;
     const copyCount = count > 1 && count <= MAX_COPY_COUNT && !isModelCount ? count : 1;
     const modelCount = analyzedName.modelCount ?? (copyCount === 1 ? count : null);
     const printedPoints = isCostOf(points, copyCount * armyUnit.points) ? Math.round(points / copyCount) : points;
-    // Only a list without regiments omits the marker, so only there does a doubled cost mean reinforced.
-    const hasDoubledCost = section === 'unassigned' && points > 0 && isCostOf(printedPoints, 2 * armyUnit.points);
-    const isReinforced = modelCount > 1 ? modelCount > unitSizeMin : hasDoubledCost;
+    // A list with regiments usually has the marker, so there only an exactly doubled cost replaces it.
+    const doubledPoints = 2 * armyUnit.points;
+    const hasDoubledCost =
+        section === 'unassigned' ? isCostOf(printedPoints, doubledPoints) : printedPoints === doubledPoints;
+    const isReinforced = modelCount > 1 ? modelCount > unitSizeMin : points > 0 && hasDoubledCost;
 
     return {copyCount, size: isReinforced ? unitSizeMax : unitSizeMin, printedPoints};
 }

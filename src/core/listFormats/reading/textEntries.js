@@ -1,3 +1,4 @@
+import trim from 'lodash/trim.js';
 import {createEntry} from './parsedList.js';
 
 /** Regular expression source for `1990`, `1,990` and `1.990`. */
@@ -11,15 +12,25 @@ const BULLET_PATTERN = /^(?:[^\p{L}\p{N}'‘’"“([]+|o )/u;
 const NUMBERING_PATTERN = /^\d{1,2}[.)] /;
 const BRACKETED_LINE_PATTERN = /^\[([^\]]*)\]$/;
 const BRACKETED_COST_PATTERN = new RegExp(
-    String.raw`[([] ?\+?(${NUMBER_SOURCE}) ?(${POINTS_SOURCE})? ?[)\]]( ${POINTS_SOURCE})?`,
+    String.raw`[([] ?\+?(${NUMBER_SOURCE}) ?(${POINTS_SOURCE})? ?(?:each)?[)\]]( ${POINTS_SOURCE})?`,
     'i',
 );
 const EVERY_BRACKETED_COST_PATTERN = new RegExp(` ?${BRACKETED_COST_PATTERN.source}`, 'gi');
-const TRAILING_COST_PATTERN = new RegExp(String.raw` (?:(${NUMBER_SOURCE}) ?${POINTS_SOURCE}|(\d{1,3}0))$`, 'i');
+const UNBRACKETED_COST_PATTERN = new RegExp(
+    String.raw` (?:(${NUMBER_SOURCE}) ?${POINTS_SOURCE}|(\d{1,3}0))(?=$|, | [([\p{Pd}])`,
+    'iu',
+);
 const LEADING_COUNT_PATTERN = /^(\d{1,3})(?: ?[x×])? /i;
 const TRAILING_COUNT_PATTERN = / [x×] ?(\d{1,3})$/i;
+/** `(x20)`, or `(20)` before a cost. */
+const BRACKETED_COUNT_PATTERN = / \((?:[x×] ?(\d{1,2})\)|(\d{1,2})\)(?=[ :([\p{Pd}]{1,4}\d{1,3}0))/iu;
+const COUNT_AFTER_COST_PATTERN = /^ ?[x×] ?(\d{1,2})\b/i;
+const TRAILING_NOTE_PATTERN = / \([^()]*\)$/;
 const TRAILING_PUNCTUATION_PATTERN = /[ \p{Pd}−:,;]{1,3}$/u;
-const INLINE_MARKER_PATTERN = / ?[([](general|reinforced|legends)[)\]]/gi;
+const INLINE_MARKER_PATTERN =
+    / ?[([](general|reinforced|legends)[)\]]|(?:,| \p{Pd}) (general|reinforced)(?=$| ?[,(\p{Pd}])/giu;
+/** Without a cost, such a line only repeats the name of a unit that is listed below. */
+const GENERAL_LABEL_PATTERN = /^(general): (.*\d0.*)/i;
 const INLINE_SEPARATOR_PATTERN = /[•·*|;[\]]|(?:^| )[\p{Pd}−] (?!\()|^[,:]/u;
 const LETTER_PATTERN = /\p{L}/u;
 
@@ -43,9 +54,19 @@ export function removeCosts(text) {
     return text.replace(EVERY_BRACKETED_COST_PATTERN, '');
 }
 
+/**
+ * Removes a player's note in parentheses from the end of a name.
+ *
+ * @param {string} name
+ * @returns {string}
+ */
+export function removeTrailingNote(name) {
+    return name.replace(TRAILING_NOTE_PATTERN, '');
+}
+
 function splitAtCost(text) {
     const bracketed = BRACKETED_COST_PATTERN.exec(text);
-    const match = bracketed ?? TRAILING_COST_PATTERN.exec(text);
+    const match = bracketed ?? UNBRACKETED_COST_PATTERN.exec(text);
     if (!match) {
         return {label: text, points: null, remainder: '', isBareCost: false};
     }
@@ -62,16 +83,34 @@ function splitCount(label) {
     return match ? {name: label.replace(match[0], ''), count: Number(match[1])} : {name: label, count: null};
 }
 
-function parseEntry(content, fields) {
-    const {label, points, remainder, isBareCost} = splitAtCost(content);
+/** A comma separates details, unless bullets do or it is inside a name that has a cost. */
+function splitInlineFragments(text) {
+    return text
+        .replace(INLINE_MARKER_PATTERN, '[$1$2]')
+        .split(INLINE_SEPARATOR_PATTERN)
+        .flatMap((fragment) => (text.includes('•') || /\d0/.test(fragment) ? fragment : fragment.split(',')))
+        .filter((fragment) => LETTER_PATTERN.test(fragment))
+        .map((fragment) => trim(fragment, ' ,'));
+}
+
+/** Returns an entry, its markers, and then the details or further units that follow its cost. */
+function parseEntries(content, fields) {
+    const {label, points, remainder, isBareCost} = splitAtCost(content.replace(BRACKETED_COUNT_PATTERN, ' x$1$2'));
+    const markers = [...label.matchAll(INLINE_MARKER_PATTERN)].map((match) => match[1] ?? match[2]);
+    const {name, count} = splitCount(
+        label.replace(INLINE_MARKER_PATTERN, '').replace(TRAILING_PUNCTUATION_PATTERN, '').trim(),
+    );
+    const countAfterCost = count === null ? COUNT_AFTER_COST_PATTERN.exec(remainder) : null;
     const entry = createEntry({
         ...fields,
-        ...splitCount(label.replace(TRAILING_PUNCTUATION_PATTERN, '').trim()),
+        name,
+        count: countAfterCost ? Number(countAfterCost[1]) : count,
         points,
         // Sigdex adds `• Name (20)` to the unit's cost. The official app includes `• Name - (20) Points` in it.
         isCostAdditional: isBareCost,
     });
-    return {entry, remainder};
+    const fragments = [...markers, ...splitInlineFragments(remainder.slice(countAfterCost?.[0].length))];
+    return [entry, ...fragments.flatMap((text) => parseEntries(text, {...fields, text, isNested: true}))];
 }
 
 /**
@@ -84,14 +123,9 @@ function parseEntry(content, fields) {
 export function parseEntryLine(text, lineNumber) {
     const unnumberedText = text.replace(NUMBERING_PATTERN, '');
     const content = unnumberedText.replace(BULLET_PATTERN, '').replace(BRACKETED_LINE_PATTERN, '$1');
-    const markers = [...content.matchAll(INLINE_MARKER_PATTERN)].map((match) => match[1]);
-    const {entry, remainder} = parseEntry(content.replace(INLINE_MARKER_PATTERN, ''), {
+    return parseEntries(content.replace(GENERAL_LABEL_PATTERN, '$2 [$1]'), {
         text,
         lineNumber,
         isNested: content !== unnumberedText,
     });
-    const details = [...markers, ...remainder.split(INLINE_SEPARATOR_PATTERN)]
-        .filter((detail) => LETTER_PATTERN.test(detail))
-        .map((detail) => parseEntry(detail.trim(), {text: detail.trim(), lineNumber, isNested: true}).entry);
-    return [entry, ...details];
 }

@@ -1,6 +1,6 @@
-import {ListImportError} from '../importError.js';
 import {createEntry, findOptionKind, findSeasonId, MAX_ENTRY_LENGTH} from './parsedList.js';
-import {NUMBER_SOURCE, parseEntryLine, parseNumber, POINTS_SOURCE} from './textEntries.js';
+import {splitCleanLines} from './textCleanup.js';
+import {NUMBER_SOURCE, parseEntryLine, parseNumber, POINTS_SOURCE, removeTrailingNote} from './textEntries.js';
 
 /**
  * @typedef {object} TextLine
@@ -10,15 +10,6 @@ import {NUMBER_SOURCE, parseEntryLine, parseNumber, POINTS_SOURCE} from './textE
  * @property {import('./parsedList.js').ParsedEntry[]} [entries]
  * @property {import('./parsedList.js').ParsedEntry['section']} [section] Of a heading.
  */
-
-/** The largest input has about 8,000 lines of ordinary lists. */
-const MAX_LINE_COUNT = 10000;
-
-const LINE_BREAK_PATTERN = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
-const INVISIBLE_PATTERN = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
-const CHAT_MARKUP_PATTERN = /^(?:> ?)*(?:(?:```|~~~)(?:[a-z]+$)?|#{1,6} )?|```$/gi;
-const EMPHASIS_PATTERN = /^([*_`]{1,3})(\S.*)\1$/;
-const CONTENT_PATTERN = /[\p{L}\p{N}\p{Extended_Pictographic}]/u;
 
 const TOTAL_PATTERNS = [
     String.raw`\b(\d \d{3}|\d{1,3}) ?/ ?(\d \d{3}) ?${POINTS_SOURCE}`,
@@ -42,20 +33,20 @@ const DERIVED_FIGURE_PATTERN =
     /^(?:(?:drops|wounds|auxiliaries|auxiliary units|(?:app|server|data)(?: version)?) ?: ?v?\d|\d+ drops?$|grand alliance:? \w+$)/i;
 const LABEL_PATTERN = /^([a-z ]{5,25}?) ?[:\p{Pd}−] ?(.*)$/iu;
 const FACTION_LABEL_PATTERN = /^(?:faction|army|allegiance) ?: ?/i;
-const FACTION_SUFFIX_PATTERN = / [\p{Pd}−] | ?[([]/u;
-const DASH_SEPARATOR_PATTERN = / [\p{Pd}−] /u;
+const FACTION_SUFFIX_PATTERN = / [\p{Pd}−] | ?[()[\]] ?/u;
+
+/** A heading and the first line below it. Only a regiment's heading is unambiguous without a cost. */
+const JOINED_HEADING_PATTERN =
+    /^(general.?s regiment|regiment \d|(?:regiments? of renown|auxiliar\w+(?: units?)?)(?=.*\d0))[ :\p{Pd}]+(\p{L}.*)$/iu;
 
 const HEADING_PATTERNS = [
-    ['regiment', /^(?:(?:general.?s|roster) )?regiment(?: #?\d{1,3})?$/i],
-    ['auxiliary', /^auxill?iar(?:y|ies)(?: units?)?$/i],
+    ['regiment', /^(?:general(?:.?s)?|roster|first|second|third|fourth|fifth|\d(?:st|nd|rd|th)) reg(?:iment)?$/i],
+    ['regiment', /^(?:general.?s )?reg(?:iment|\.)?(?: ?#?\d{1,3}| one| two| three| four| five)?$/i],
+    ['auxiliary', /^aux(?:ill?i?ar(?:y|ies))?(?: units?)?$/i],
     ['unassigned', /^(?:unassigned units?|units|heroes|leaders)$/i],
     ['regimentOfRenown', /^regiments? of renown$/i],
     ['options', /^(?:(?:faction )?terrain|endless spells?|manifestations?|(?:battle )?tactics?(?: cards)?)$/i],
 ];
-
-function cleanLine(rawLine) {
-    return rawLine.replace(/\s+/g, ' ').trim().replace(CHAT_MARKUP_PATTERN, '').trim().replace(EMPHASIS_PATTERN, '$2');
-}
 
 function readTotal(text) {
     const match = text.includes('/') && TOTAL_PATTERNS.find((pattern) => pattern.test(text))?.exec(text);
@@ -106,20 +97,25 @@ function readFactionLine({name, text, lineNumber}, findFaction) {
     if (factionIndex === -1) {
         return null;
     }
-    const names = [...parts[factionIndex].split(DASH_SEPARATOR_PATTERN).slice(1), ...parts.slice(factionIndex + 1)];
+    const names = [...parts[factionIndex].split(FACTION_SUFFIX_PATTERN).slice(1), ...parts.slice(factionIndex + 1)];
     return {
         type: 'faction',
         text,
         fields: {factionId: factions[factionIndex].id, factionName: factions[factionIndex].name},
-        entries: names.map((partName) => createEntry({name: partName, lineNumber})),
+        entries: names.filter(Boolean).map((partName) => createEntry({name: partName, lineNumber})),
     };
 }
 
 function readNamedLine(text, lineNumber, findFaction) {
     const entries = parseEntryLine(text, lineNumber);
-    const heading = HEADING_PATTERNS.find(([, pattern]) => pattern.test(entries[0].name));
+    const headingName = removeTrailingNote(entries[0].name);
+    const heading = HEADING_PATTERNS.find(([, pattern]) => pattern.test(headingName));
     if (heading) {
         return {type: 'heading', text, section: heading[0]};
+    }
+    const joinedParts = JOINED_HEADING_PATTERN.exec(text)?.slice(1);
+    if (joinedParts) {
+        return joinedParts.flatMap((part) => readNamedLine(part, lineNumber, findFaction));
     }
     if (findOptionKind(entries[0].name)) {
         return {type: 'option', text, entries: []};
@@ -143,32 +139,19 @@ function classifyLine(fullText, lineNumber, findFaction) {
     const handbook = JOINED_HANDBOOK_PATTERN.exec(text);
     if (handbook) {
         const seasonLine = {type: 'setting', text, fields: {seasonId: findSeasonId(handbook[0])}};
-        return [readNamedLine(text.slice(0, handbook.index), lineNumber, findFaction), seasonLine];
+        return [readNamedLine(text.slice(0, handbook.index), lineNumber, findFaction), seasonLine].flat();
     }
     return readOptionLine(text, lineNumber) ?? readNamedLine(text, lineNumber, findFaction);
 }
 
 /**
- * Removes what editors and chat apps add to text, and classifies each line that has content.
+ * Classifies each line that has content.
  *
  * @param {string} text
  * @param {(name: string) => {id: string, name: string} | undefined} findFaction
  * @returns {TextLine[]}
- * @throws {ListImportError}
+ * @throws {import('../importError.js').ListImportError}
  */
 export function readTextLines(text, findFaction) {
-    const numberedLines = text
-        .normalize('NFC')
-        .replace(INVISIBLE_PATTERN, '')
-        .replace(/[\uFF01-\uFF5E]/g, (fullWidthCharacter) => fullWidthCharacter.normalize('NFKC'))
-        .split(LINE_BREAK_PATTERN)
-        .map((rawLine, index) => ({rawLine, lineNumber: index + 1}))
-        .filter(({rawLine}) => CONTENT_PATTERN.test(rawLine));
-    if (numberedLines.length > MAX_LINE_COUNT) {
-        throw new ListImportError('tooManyLines');
-    }
-    return numberedLines.flatMap(({rawLine, lineNumber}) => {
-        const line = cleanLine(rawLine);
-        return line ? classifyLine(line, lineNumber, findFaction) : [];
-    });
+    return splitCleanLines(text).flatMap((line) => classifyLine(line.text, line.lineNumber, findFaction));
 }

@@ -13,6 +13,7 @@ const EMPTY_FIELDS = {
 };
 
 const GRAND_ALLIANCE_PATTERN = /^grand alliance /i;
+const TOTAL_LABEL_PATTERN = /^(?:total)? ?(?:points|cost)?\W{0,2}$/i;
 
 function hasCost(line) {
     return line.type === 'entry' && line.entries[0].points !== null;
@@ -29,7 +30,7 @@ function splitLists(lines) {
     let hasBody = false;
     for (const line of lines) {
         const isHeaderLine =
-            line.type === 'faction' || (line.type === 'total' && !/^(total:?)?$/i.test(line.fields.title));
+            line.type === 'faction' || (line.type === 'total' && !TOTAL_LABEL_PATTERN.test(line.fields.title));
         if (line.type === 'footer' || (isHeaderLine && hasBody)) {
             lists.push([]);
             hasHeader = false;
@@ -87,6 +88,7 @@ function splitHeaderEntry(entry) {
 
 function readEntries(lines) {
     const isImplicit = hasImplicitRegiments(lines);
+    const hasRegimentHeadings = lines.some((line) => line.section === 'regiment');
     // Exporters print settings and headings below the formation, so a cost above those is the formation's.
     const formationIndex = ['setting', 'option', 'heading'].includes(lines[2]?.type) ? 1 : -1;
     let section = 'header';
@@ -95,7 +97,8 @@ function readEntries(lines) {
     return lines.flatMap((line, index) => {
         const isUnitLine = hasCost(line) && index !== formationIndex && !(isImplicit && line.entries[0].isNested);
         const isImplicitLeader = isImplicit && isUnitLine && ['header', 'regiment'].includes(section);
-        if (line.type === 'heading' || isImplicitLeader) {
+        const isMissingHeading = hasRegimentHeadings && isUnitLine && section === 'header';
+        if (line.type === 'heading' || isImplicitLeader || isMissingHeading) {
             section = line.section ?? 'regiment';
             regimentCount += Number(section === 'regiment');
         } else if (section === 'header' && isUnitLine) {
@@ -129,6 +132,19 @@ function readList(lines) {
     };
 }
 
+/** Drops the groups of lines that are not lists. Options that a player added below a footer join the list above. */
+function selectLists(lineGroups) {
+    const lists = [];
+    for (const lines of lineGroups) {
+        if (lines.filter((line) => line.type === 'faction' || isBodyLine(line)).length > 1) {
+            lists.push(lines.filter((line) => line.type !== 'footer'));
+        } else {
+            lists.at(-1)?.push(...lines.filter((line) => line.type === 'option'));
+        }
+    }
+    return lists;
+}
+
 /**
  * Parses the lists in a text. Every text dialect has the same grammar here; none is detected by its footer.
  *
@@ -138,8 +154,6 @@ function readList(lines) {
  */
 export function parseTextLists(text, findFaction) {
     const lines = readTextLines(text, findFaction);
-    const lists = splitLists(lines)
-        .map((listLines) => listLines.filter((line) => line.type !== 'footer'))
-        .filter((listLines) => listLines.filter((line) => line.type === 'faction' || isBodyLine(line)).length > 1);
+    const lists = selectLists(splitLists(lines));
     return (lists.length > 0 ? lists : [lines]).map(readList);
 }
