@@ -90,8 +90,7 @@ test(`a valid list of 10 units with its options takes at most ${MAX_TAP_COUNT} t
         ['Choose'],
         ...chooseOptions('radio', 'Shieldwall Garrison', 'Wandering Omens', 'Watchfire Tower'),
         ...chooseOptions('checkbox', 'Break the Line', 'The Long March'),
-        ['Done'],
-        ['Choose'],
+        ['Enhancements'],
         ...chooseOptions('radio', 'Ashwalker', 'Bottled Dawn'),
         ['Done'],
     ];

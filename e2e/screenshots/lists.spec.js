@@ -156,4 +156,8 @@ test('a points review', async ({page, launchApp}) => {
 test('a list whose faction is gone', async ({page, launchApp}) => {
     await openList({page, launchApp}, {...createWardensList(), factionId: 'retired', armyId: 'retired'});
     await captureScreen(page, 'list-editor-removed-faction');
+    await findText(page, 'Overview').scrollIntoViewIfNeeded();
+    await captureScreen(page, 'list-editor-removed-options');
+    await tapControl(page, 'Review');
+    await captureScreen(page, 'list-review-removed-faction');
 });

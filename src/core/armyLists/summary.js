@@ -21,7 +21,7 @@ import {validateList} from './validation/validateList.js';
  */
 
 /** Increment when the shape or meaning of a list summary changes. */
-export const LIST_SUMMARY_FORMAT = 2;
+export const LIST_SUMMARY_FORMAT = 3;
 
 /**
  * Returns what the Lists screen shows of a list.

@@ -10,13 +10,18 @@ import {ValidityBadge} from './ValidityBadge';
 
 /** @typedef {import('core/armyLists/summary').ListSummary & import('infra/storage/recordSummarizer').RecordSummary} Summary */
 
+/** A list whose army left the rules keeps its points, and its validity badge says what happened. */
+function hasChangedPoints({needsReview, violationCodes}) {
+    return needsReview && !violationCodes.includes('removedArmy');
+}
+
 function describeList(summary) {
     const parts = [
         summary.name,
         summary.armyOfRenownName ?? summary.factionName,
         `${summary.totalPoints} of ${summary.pointsLimit} points`,
         describeValidity(summary.violationCodes),
-        summary.needsReview && 'Points changed',
+        hasChangedPoints(summary) && 'Points changed',
         summary.conflictOf && 'Other version',
     ];
     return parts.filter(Boolean).join(', ');
@@ -67,7 +72,9 @@ export const ListRow = memo(function ListRowContent({summary, onPress, onLongPre
                     <BadgeRow style={styles.badges}>
                         <RecordSyncBadge summary={summary} />
                         {summary.hasLegends && <StatusBadge label="Legends" />}
-                        {summary.needsReview && <StatusBadge label="Points changed" tone="accent" icon={RefreshCw} />}
+                        {hasChangedPoints(summary) && (
+                            <StatusBadge label="Points changed" tone="accent" icon={RefreshCw} />
+                        )}
                         <ValidityBadge violationCodes={summary.violationCodes} />
                     </BadgeRow>
                 </View>

@@ -46,6 +46,7 @@ function ImportListRoute({navigation, route: {params = {}}}) {
         <PremiumRoute>
             {params.link ? (
                 <LinkPreviewScreen
+                    key={params.link}
                     link={params.link}
                     onImportText={() => navigation.replace('ImportList')}
                     {...createPreviewProps(navigation, {})}

@@ -226,3 +226,12 @@ describe('a Regiment of Renown', () => {
         expect(listCodes({rules, regimentOfRenownIds: TOLL_TAKERS})).toEqual(['emptyRegimentOfRenown']);
     });
 });
+
+test.each([
+    [1, ['unitOverHalfLimit']],
+    [2, []],
+])('a Regiment of Renown of %i units above half the limit gives %j', (unitCount, expectedCodes) => {
+    const rules = updateRules(WARDENS, ({snapshot}) => snapshot.regimentsOfRenown[0].members.splice(unitCount));
+
+    expect(listCodes({rules, pointsLimit: 500, regimentOfRenownIds: TOLL_TAKERS})).toEqual(expectedCodes);
+});

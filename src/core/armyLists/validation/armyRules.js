@@ -1,6 +1,6 @@
 import {formatCount} from '../../text/index.js';
 import {evaluateCountLimit, MAX_REGIMENT_COUNT} from '../composition.js';
-import {createViolation, summarizeNames} from './violation.js';
+import {createChoiceRemovalFix, createViolation, summarizeNames} from './violation.js';
 
 function checkPointsLimit({list, totalPoints, remainingPoints}) {
     if (remainingPoints >= 0) {
@@ -29,12 +29,12 @@ function checkRegimentCount({regimentCount}) {
 }
 
 function checkRegimentOfRenownCount({regimentsOfRenown}) {
-    return regimentsOfRenown.slice(1).map(({id, kind, name}) =>
+    return regimentsOfRenown.slice(1).map((regiment) =>
         createViolation('tooManyRegimentsOfRenown', {
-            subjectId: id,
-            title: `${name} can’t join ${regimentsOfRenown[0].name}`,
+            subjectId: regiment.id,
+            title: `${regiment.name} can’t join ${regimentsOfRenown[0].name}`,
             detail: 'An army can hire one Regiment of Renown.',
-            fix: {kind: 'removeChoice', label: 'Remove', choice: {id, kind}, removedName: name},
+            fix: createChoiceRemovalFix(regiment),
         }),
     );
 }

@@ -1,6 +1,6 @@
 import {isInSeason} from '../composition.js';
 import {OPTION_KIND_LABELS} from '../labels.js';
-import {createRemovalFix, createViolation, summarizeNames} from './violation.js';
+import {createChoiceRemovalFix, createRemovalFix, createViolation, summarizeNames} from './violation.js';
 
 /**
  * Returns the only violation of a list whose faction or army the rules lack.
@@ -98,13 +98,12 @@ function checkUnitSeasons({units, season}) {
         );
 }
 
-function createChoiceViolation(code, {id, kind, name}, detail) {
-    const fix = {kind: 'removeChoice', label: 'Remove', choice: {id, kind}, removedName: name};
+function createChoiceViolation(code, choice, detail) {
     return createViolation(code, {
-        subjectId: id,
-        title: `${OPTION_KIND_LABELS[kind]} not available: ${name}`,
+        subjectId: choice.id,
+        title: `${OPTION_KIND_LABELS[choice.kind]} not available: ${choice.name}`,
         detail,
-        fix,
+        fix: createChoiceRemovalFix(choice),
     });
 }
 

@@ -1,7 +1,7 @@
 import {countWeapons, scaleCountToSize} from '../../rules/warscrolls.js';
 import {formatCount} from '../../text/index.js';
 import {findExcludedUnit, findUniqueCopy, getMaxUnitPoints} from '../composition.js';
-import {createRemovalFix, createViolation} from './violation.js';
+import {createChoiceRemovalFix, createRemovalFix, createViolation} from './violation.js';
 
 function createEditFix(unit) {
     return {kind: 'editUnit', label: 'Edit', unitId: unit.id};
@@ -58,16 +58,34 @@ function checkSizes({units}) {
         });
 }
 
+function describeHalfPointsRule(name, list) {
+    return {
+        title: `${name} costs more than half the limit`,
+        detail: `One unit can cost at most ${getMaxUnitPoints(list)} points in this list.`,
+    };
+}
+
 function checkHalfPoints({units, list}) {
-    const maxPoints = getMaxUnitPoints(list);
     return units
-        .filter(({points}) => points > maxPoints)
+        .filter(({points}) => points > getMaxUnitPoints(list))
         .map((unit) =>
             createViolation('unitOverHalfLimit', {
+                ...describeHalfPointsRule(unit.name, list),
                 units: [unit],
-                title: `${unit.name} costs more than half the limit`,
-                detail: `One unit can cost at most ${maxPoints} points in this list.`,
                 fix: createEditFix(unit),
+            }),
+        );
+}
+
+/** A Regiment of Renown with one unit spends its whole cost on that unit. */
+function checkRegimentOfRenownHalfPoints({regimentsOfRenown, list}) {
+    return regimentsOfRenown
+        .filter(({units, points}) => units.length === 1 && points > getMaxUnitPoints(list))
+        .map((regiment) =>
+            createViolation('unitOverHalfLimit', {
+                ...describeHalfPointsRule(regiment.name, list),
+                subjectId: regiment.id,
+                fix: createChoiceRemovalFix(regiment),
             }),
         );
 }
@@ -103,4 +121,11 @@ function checkWeaponOptions({units}) {
         );
 }
 
-export const UNIT_RULES = [checkUniqueUnits, checkExclusions, checkSizes, checkHalfPoints, checkWeaponOptions];
+export const UNIT_RULES = [
+    checkUniqueUnits,
+    checkExclusions,
+    checkSizes,
+    checkHalfPoints,
+    checkRegimentOfRenownHalfPoints,
+    checkWeaponOptions,
+];

@@ -53,6 +53,16 @@ export function createRemovalFix(units) {
 }
 
 /**
+ * Returns the fix that removes an option, a card or a Regiment of Renown.
+ *
+ * @param {import('../savedChoices.js').ResolvedChoice} choice
+ * @returns {Fix}
+ */
+export function createChoiceRemovalFix({id, kind, name}) {
+    return {kind: 'removeChoice', label: 'Remove', choice: {id, kind}, removedName: name};
+}
+
+/**
  * Joins the distinct names of a few items, and counts the rest.
  *
  * @param {{name: string}[]} items

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {strToU8} from 'fflate';
 import {createListLink} from 'core/listFormats';
 import {selectSummaries} from 'app/hooks';
@@ -6,7 +6,7 @@ import {createFakeEnvironment} from 'dev/environment.fake';
 import {createSeedGame} from 'dev/seed/games';
 import {LISTBOT_TEXT, MISSPELLED_TEXT, PLAIN_TEXT} from 'dev/seed/importSamples';
 import {importText} from 'dev/testing/listImport';
-import {enterText, pressControl, renderApp} from 'dev/testing/renderApp';
+import {advanceTime, enterText, pressControl, renderApp} from 'dev/testing/renderApp';
 import {SAMPLE_SNAPSHOT} from 'dev/testing/sampleRules';
 import {createTestPorts} from 'dev/testing/testPorts';
 
@@ -214,6 +214,18 @@ describe('a link', () => {
         await launchWithLink(link);
 
         expect(screen.getByText('Highbeacon Wardens · from a link')).toBeVisible();
+    });
+
+    test('that replaces another link’s preview does not inherit its choices', async () => {
+        const {links} = await launchWithLink(link);
+        await pressControl('Rename list');
+        await enterText('List name', 'Renamed');
+        await pressControl('Done');
+
+        act(() => links.receiveUrl(createListLink(importText(PLAIN_TEXT.replace('Night', 'Day')))));
+        await advanceTime();
+
+        expect(screen.getByText('Day Watch')).toBeVisible();
     });
 
     test('that is damaged offers the text import', async () => {

@@ -166,3 +166,27 @@ test('a list whose faction is gone still shows its units and total', async () =>
     expect(getPointsBarLabel()).toBe('420 of 2000 points, 1 drop, No longer in data');
     expect(screen.getByLabelText(/^Bastion Guard, 5 models, 190 points, No longer in data/)).toBeOnTheScreen();
 });
+
+test('a list whose faction is gone still shows its army options', async () => {
+    await openEditor({...buildVanguard({optionIds: ['sallying-host']}), factionId: 'retired', armyId: 'retired'});
+
+    expect(screen.getByText('Sallying Host')).toBeOnTheScreen();
+});
+
+test('keeping a list whose faction is gone clears its review notice', async () => {
+    await openEditor({...buildVanguard(), factionId: 'retired', armyId: 'retired'});
+
+    await pressControl('Review');
+    await pressControl('Keep as it is');
+
+    expect(screen.queryByText('New rules data changed this list')).toBeNull();
+});
+
+test('the army options lead on to a hero’s enhancements', async () => {
+    await openEditor();
+
+    await pressControl(/^Formation:/);
+    await pressControl('Enhancements');
+
+    expect(screen.getByLabelText('Rules of Mirrored Aegis')).toBeOnTheScreen();
+});

@@ -99,3 +99,25 @@ test.each([
 
     expect(getListNames()).toEqual(expectedNames);
 });
+
+test('a search for a deleted last list does not hide the next new list', async () => {
+    await renderLists('Vanguard');
+    await pressControl('Search lists');
+    await enterText('Search name or faction', 'vanguard');
+    await openActions('Vanguard');
+    await pressControl('Delete');
+    await pressControl('Delete list');
+
+    await pressControl('Create your first list');
+    await pressControl('Mosstusk Clans', 'radio');
+    await pressControl('Create list');
+    await pressControl('Back');
+
+    expect(screen.getByLabelText(/^Mosstusk Clans,/)).toBeOnTheScreen();
+});
+
+test('a list whose faction is gone is not said to have new points', async () => {
+    await renderApp({records: [{kind: 'list', body: {...buildVanguard(), factionId: 'retired', armyId: 'retired'}}]});
+
+    expect(screen.getByLabelText(/^Vanguard,.* points, No longer in data$/)).toBeOnTheScreen();
+});

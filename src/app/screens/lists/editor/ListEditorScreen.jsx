@@ -9,6 +9,7 @@ import {ConflictNotice} from 'app/components/sync/ConflictNotice';
 import {useRequirePremium} from 'app/hooks/usePremium';
 import {ListLoader} from '../ListLoader';
 import {ArmyOptionsCard} from './armyOptions/ArmyOptionsCard';
+import {SavedOptionsSection} from './armyOptions/SavedOptionsSection';
 import {EditorHeader} from './EditorHeader';
 import {EditorNotices} from './EditorNotices';
 import {EditorSheet} from './EditorSheet';
@@ -65,6 +66,7 @@ function ListEditor({
                 <EditorNotices {...editorProps} onReview={onReview} />
                 {resolvedList.army && <ArmyOptionsCard {...editorProps} />}
                 <Roster {...editorProps} />
+                {!resolvedList.army && <SavedOptionsSection resolvedList={resolvedList} />}
                 <ListOverview {...editorProps} />
                 <ListResults listId={record.id} onOpenStatistics={onOpenStatistics} />
             </DividedContent>

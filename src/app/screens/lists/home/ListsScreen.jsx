@@ -75,6 +75,7 @@ export function ListsScreen({onOpenList, onReviewList, onStartGame, onOpenGame, 
 
     function openCreatedList(listId) {
         closeNewList('');
+        setQuery(null);
         onOpenList(listId);
     }
 

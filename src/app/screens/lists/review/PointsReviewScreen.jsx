@@ -73,7 +73,7 @@ function PointsReview({listId, resolvedList, onClose, onEditList, onReviewList, 
 
     function acceptReview() {
         editRecord(listId, (list) => markListReviewed(list, resolvedList.factionRules));
-        showToast(`${resolvedList.list.name} is up to date`);
+        showToast(`${resolvedList.list.name} ${resolvedList.army ? 'is up to date' : 'keeps its last known points'}`);
         onAccepted(nextLists[0]?.id);
     }
 
@@ -110,7 +110,14 @@ function PointsReview({listId, resolvedList, onClose, onEditList, onReviewList, 
             </ScreenContent>
             <ScreenFooter>
                 <Button label="Edit list" variant="secondary" flex={4} onPress={onEditList} />
-                {review && <Button label="Accept new points" icon={Check} flex={7} onPress={acceptReview} />}
+                {review && (
+                    <Button
+                        label={resolvedList.army ? 'Accept new points' : 'Keep as it is'}
+                        icon={Check}
+                        flex={7}
+                        onPress={acceptReview}
+                    />
+                )}
             </ScreenFooter>
         </Screen>
     );

@@ -1,8 +1,9 @@
 import {formatRulesVersion} from 'core/rules';
 import {formatCount} from 'core/text';
-import {Card, CardItem, FactionEmblem, Span} from 'app/components';
+import {BadgeRow, Card, CardItem, FactionEmblem, Span} from 'app/components';
 import {ValidityBadge} from 'app/components/lists/ValidityBadge';
 import {useFaction, useRulesManifest} from 'app/hooks';
+import {useIsNarrowLayout} from 'app/hooks/useIsNarrowLayout';
 import {Comparison} from '../Comparison';
 
 function TotalChange({difference}) {
@@ -38,6 +39,8 @@ export function ReviewSummaryCard({resolvedList, violations, previousTotalPoints
     const {list, factionName, armyOfRenownName, totalPoints, remainingPoints} = resolvedList;
     const faction = useFaction(list.factionId);
     const [previousLabel, label] = getTotalLabels(list.dataPublishedAt, useRulesManifest().publishedAt);
+    const isNarrow = useIsNarrowLayout();
+    const badge = <ValidityBadge violationCodes={violations.map(({code}) => code)} />;
 
     return (
         <Card>
@@ -46,8 +49,9 @@ export function ReviewSummaryCard({resolvedList, violations, previousTotalPoints
                 title={list.name}
                 titleVariant="heading"
                 detail={armyOfRenownName ?? factionName}
-                trailing={<ValidityBadge violationCodes={violations.map(({code}) => code)} />}
-            />
+                trailing={!isNarrow && badge}>
+                {isNarrow && <BadgeRow>{badge}</BadgeRow>}
+            </CardItem>
             <Comparison
                 before={{label: previousLabel, value: previousTotalPoints}}
                 after={{label, value: totalPoints, valueColor: remainingPoints < 0 ? 'danger' : 'textPrimary'}}>

@@ -1,4 +1,5 @@
-import {listOptionChoices, OPTION_KIND_LABELS, setOption, chooseBattleTacticCard} from 'core/armyLists';
+import Award from 'lucide-react-native/icons/award';
+import {listHints, listOptionChoices, OPTION_KIND_LABELS, setOption, chooseBattleTacticCard} from 'core/armyLists';
 import {BottomSheet, Button, Card, Section, Text} from 'app/components';
 import {RuleMarkup} from 'app/components/rules/RuleMarkup';
 import {ArmyOptionItem, ReadableChoiceItem} from './ArmyOptionItem';
@@ -69,12 +70,27 @@ function CardSection({resolvedList: {season, battleTacticCards}, editor}) {
  * @param {import('../useListEditor').EditorProps & {optionKinds: string[]}} props
  */
 export function ArmyOptionsSheet({resolvedList, editor, optionKinds}) {
+    const enhancementHint = listHints(resolvedList).find(({fix}) => fix.kind === 'editUnit');
+
     return (
         <BottomSheet
             title="Army options"
             subtitle="Tap a choice again to clear it"
             onClose={editor.closeSheet}
-            footer={<Button label="Done" flex={1} onPress={editor.closeSheet} />}>
+            footer={
+                <>
+                    {enhancementHint && (
+                        <Button
+                            label="Enhancements"
+                            icon={Award}
+                            variant="secondary"
+                            flex={7}
+                            onPress={() => editor.runAction(enhancementHint.fix)}
+                        />
+                    )}
+                    <Button label="Done" flex={4} onPress={editor.closeSheet} />
+                </>
+            }>
             {optionKinds.map((kind) => {
                 const KindSection = kind === 'battleTacticCard' ? CardSection : OptionSection;
                 return <KindSection key={kind} kind={kind} resolvedList={resolvedList} editor={editor} />;
