@@ -3,7 +3,7 @@ import {formatCount} from 'core/text';
 import {BadgeRow, Card, CardItem, FactionEmblem, Span} from 'app/components';
 import {ValidityBadge} from 'app/components/lists/ValidityBadge';
 import {useFaction, useRulesManifest} from 'app/hooks';
-import {useIsNarrowLayout} from 'app/hooks/useIsNarrowLayout';
+import {useTextFit} from 'app/hooks/useTextFit';
 import {Comparison} from '../Comparison';
 
 function TotalChange({difference}) {
@@ -39,7 +39,7 @@ export function ReviewSummaryCard({resolvedList, violations, previousTotalPoints
     const {list, factionName, armyOfRenownName, totalPoints, remainingPoints} = resolvedList;
     const faction = useFaction(list.factionId);
     const [previousLabel, label] = getTotalLabels(list.dataPublishedAt, useRulesManifest().publishedAt);
-    const isNarrow = useIsNarrowLayout();
+    const {isNarrow} = useTextFit();
     const badge = <ValidityBadge violationCodes={violations.map(({code}) => code)} />;
 
     return (
