@@ -31,7 +31,7 @@ export function GameSelectionScreen({title, gameIds, onOpenGame, onBack}) {
                 bottomPadding={useBottomPadding()}
                 header={
                     <>
-                        <Text variant="title" role="heading" align="center">
+                        <Text variant="heading" role="heading" align="center">
                             {title}
                         </Text>
                         <Text variant="caption" color="textSecondary" align="center">
