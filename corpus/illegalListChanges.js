@@ -3,7 +3,9 @@ import {addUnit, MAX_POINTS_LIMIT, moveUnit, removeUnits, setGeneral, updateUnit
 /** Returns the list's units of which another copy breaks no rule about the army as a whole. */
 function listRepeatableUnits({units, army}) {
     const limitedIds = army.countLimits.flatMap(({unitIds, perUnitIds = []}) => [...unitIds, ...perUnitIds]);
-    return units.filter(({isUnique, armyUnit}) => !isUnique && !armyUnit.requiredUnitIds && !limitedIds.includes(armyUnit.id));
+    return units.filter(
+        ({isUnique, armyUnit}) => !isUnique && !armyUnit.requiredUnitIds && !limitedIds.includes(armyUnit.id),
+    );
 }
 
 function addCopies({list}, unit, placement, copyCount, environment) {
@@ -38,37 +40,52 @@ function listMemberships(resolvedList) {
  * and returns a list body, or a falsy value when the list has no unit that suits the change.
  */
 export const ILLEGAL_CHANGES = {
-    overLimit: ({list, units, totalPoints}) => units.every(({points}) => 2 * points < totalPoints) && {...list, pointsLimit: totalPoints - 1},
+    overLimit: ({list, units, totalPoints}) =>
+        units.every(({points}) => 2 * points < totalPoints) && {...list, pointsLimit: totalPoints - 1},
 
     // A full general's regiment would also become too large.
-missingGeneral: ({list, regiments}) => regiments[0].freeSlotCount > 0 && setGeneral(list, null),
+    missingGeneral: ({list, regiments}) => regiments[0].freeSlotCount > 0 && setGeneral(list, null),
 
-    ineligibleGeneral({list, units, regiments}) { const unit = regiments[0].freeSlotCount > 0 && units.find(({role}) => role !== 'leader');
+    ineligibleGeneral({list, units, regiments}) {
+        const unit = regiments[0].freeSlotCount > 0 && units.find(({role}) => role !== 'leader');
         return unit && setGeneral(list, unit.id);
     },
 
     duplicateUnique(resolvedList, environment) {
-        const limitedIds = resolvedList.army.countLimits.filter(({max}) => max !== undefined).flatMap(({unitIds}) => unitIds);
+        const limitedIds = resolvedList.army.countLimits
+            .filter(({max}) => max !== undefined)
+            .flatMap(({unitIds}) => unitIds);
         const unit = resolvedList.units.find(
-            ({armyUnit}) => armyUnit.isUnique && !armyUnit.cannotBeAuxiliary && !armyUnit.requiredUnitIds && !limitedIds.includes(armyUnit.id),
+            ({armyUnit}) =>
+                armyUnit.isUnique &&
+                !armyUnit.cannotBeAuxiliary &&
+                !armyUnit.requiredUnitIds &&
+                !limitedIds.includes(armyUnit.id),
         );
         return unit && addCopies(resolvedList, unit, {role: 'auxiliary'}, 1, environment);
     },
 
-    invalidSize: ({list, general}) => updateUnit({...list, pointsLimit: MAX_POINTS_LIMIT}, general.id, {size: general.armyUnit.unitSizeMax + 1}),
+    invalidSize: ({list, general}) =>
+        updateUnit({...list, pointsLimit: MAX_POINTS_LIMIT}, general.id, {size: general.armyUnit.unitSizeMax + 1}),
 
     regimentTooLarge(resolvedList, environment) {
-        const pair = listMemberships(resolvedList).find(({isAllowed, remainingCount}) => isAllowed && remainingCount === Infinity);
+        const pair = listMemberships(resolvedList).find(
+            ({isAllowed, remainingCount}) => isAllowed && remainingCount === Infinity,
+        );
         return pair && addCopies(resolvedList, pair.unit, pair.placement, pair.freeSlotCount + 1, environment);
     },
 
     unitNotAllowedInRegiment(resolvedList, environment) {
-        const pair = listMemberships(resolvedList).find(({isAllowed, freeSlotCount}) => !isAllowed && freeSlotCount > 0);
+        const pair = listMemberships(resolvedList).find(
+            ({isAllowed, freeSlotCount}) => !isAllowed && freeSlotCount > 0,
+        );
         return pair && addCopies(resolvedList, pair.unit, pair.placement, 1, environment);
     },
 
     regimentOptionLimit(resolvedList, environment) {
-        const pair = listMemberships(resolvedList).find(({isAllowed, remainingCount, freeSlotCount}) => isAllowed && remainingCount < freeSlotCount);
+        const pair = listMemberships(resolvedList).find(
+            ({isAllowed, remainingCount, freeSlotCount}) => isAllowed && remainingCount < freeSlotCount,
+        );
         return pair && addCopies(resolvedList, pair.unit, pair.placement, pair.remainingCount + 1, environment);
     },
 
@@ -83,15 +100,21 @@ missingGeneral: ({list, regiments}) => regiments[0].freeSlotCount > 0 && setGene
         return unit && updateUnit({...list, pointsLimit: MAX_POINTS_LIMIT}, unit.id, {enhancementIds: [optionId]});
     },
 
-    unassignedUnit: ({list, auxiliaries: [unit]}, environment) => unit && moveUnit(list, unit.id, {role: 'unassigned'}, environment),
+    unassignedUnit: ({list, auxiliaries: [unit]}, environment) =>
+        unit && moveUnit(list, unit.id, {role: 'unassigned'}, environment),
 
     removedUnit(resolvedList) {
         const unit = listRepeatableUnits(resolvedList).find(({role}) => role === 'auxiliary');
-        return unit && updateUnit(resolvedList.list, unit.id, {armyUnitId: 'removed', warscrollId: 'removed', name: 'Removed'});
+        return (
+            unit &&
+            updateUnit(resolvedList.list, unit.id, {armyUnitId: 'removed', warscrollId: 'removed', name: 'Removed'})
+        );
     },
 
     missingCompanion({list, army, units}) {
-        const unit = units.find(({role, isUnique, armyUnit}) => role === 'member' && isUnique && armyUnit.requiredUnitIds);
+        const unit = units.find(
+            ({role, isUnique, armyUnit}) => role === 'member' && isUnique && armyUnit.requiredUnitIds,
+        );
         return unit && !army.isArmyOfRenown && removeUnits(list, [unit.id]);
     },
 

@@ -30,7 +30,10 @@ export function isLegallyArranged(resolvedList) {
 }
 
 function listCombinations(choiceLists) {
-    return choiceLists.reduce((prefixes, choices) => prefixes.flatMap((prefix) => choices.map((choice) => [...prefix, choice])), [[]]);
+    return choiceLists.reduce(
+        (prefixes, choices) => prefixes.flatMap((prefix) => choices.map((choice) => [...prefix, choice])),
+        [[]],
+    );
 }
 
 /**
@@ -44,14 +47,23 @@ export function findFewestDropsExhaustively({list, factionRules, units}) {
     let fewestDrops;
     for (const selection of listCombinations(heroIds.map((id) => [id, null]))) {
         const leaderIds = selection.filter(Boolean);
-        const otherPlacements = [{role: 'auxiliary', regimentId: null}, ...leaderIds.map((regimentId) => ({role: 'member', regimentId}))];
-        const placementLists = list.units.map(({id}) => (leaderIds.includes(id) ? [{role: 'leader', regimentId: id}] : otherPlacements));
+        const otherPlacements = [
+            {role: 'auxiliary', regimentId: null},
+            ...leaderIds.map((regimentId) => ({role: 'member', regimentId})),
+        ];
+        const placementLists = list.units.map(({id}) =>
+            leaderIds.includes(id) ? [{role: 'leader', regimentId: id}] : otherPlacements,
+        );
         for (const [generalId, ...placements] of listCombinations([leaderIds, ...placementLists])) {
             const dropCount = list.regimentsOfRenown.length + placements.filter(({role}) => role !== 'member').length;
             if (dropCount >= fewestDrops) {
                 continue;
             }
-            const placedUnits = list.units.map((unit, index) => ({...unit, ...placements[index], isGeneral: unit.id === generalId}));
+            const placedUnits = list.units.map((unit, index) => ({
+                ...unit,
+                ...placements[index],
+                isGeneral: unit.id === generalId,
+            }));
             if (isLegallyArranged(resolveList({...list, units: placedUnits}, factionRules))) {
                 fewestDrops = dropCount;
             }
