@@ -82,6 +82,10 @@ test('has 27 factions, 98 armies, 977 units and 77 Regiments of Renown', () => {
     assert.deepEqual(counts, [27, 98, 977, 77]);
 });
 
+test('has all 1,109 warscrolls but the 4 of Path to Glory', () => {
+    assert.deepEqual(countBy([...warscrollsById.values()], 'kind'), {unit: 1006, manifestation: 74, terrain: 25});
+});
+
 test('has the expected units, heroes and Legends units in each faction', () => {
     const counts = mainArmies.map(({name, units}) => {
         const heroes = units.filter((unit) => hasKeyword(unit, 'HERO'));

@@ -79,7 +79,7 @@ test('warscrolls and a comparison', async ({page, launchApp}) => {
 test('the unit picker and unusual warscrolls', async ({page, launchApp}) => {
     await openCalculator({page, launchApp}, {attacker: {...KNIGHTS, warscrollId: 'removed'}}, createListRecords());
     await captureScreen(page, 'calculator-removed-unit');
-    await tapControl(page, 'Choose another');
+    await tapControl(page, 'Change');
     await captureScreen(page, 'calculator-picker-factions');
     await tapControl(page, 'Your lists', 'radio');
     await tapControl(page, /^The Twice-Drowned/);

@@ -1,7 +1,7 @@
 use std::collections::HashSet;
 
 use super::build_sample_snapshot;
-use crate::snapshot::{Army, Warscroll};
+use crate::snapshot::{Army, RulesSnapshot, Warscroll};
 
 fn load_armies() -> impl Iterator<Item = Army> {
     build_sample_snapshot()
@@ -231,4 +231,14 @@ fn glossary_explains_every_weapon_ability() {
             "glossary lacks {term}"
         );
     }
+}
+
+#[test]
+fn uses_curly_apostrophes_like_the_app() {
+    let json = serde_json::to_string(&RulesSnapshot {
+        aliases: Vec::new(),
+        ..build_sample_snapshot()
+    });
+
+    assert!(!json.unwrap().contains('\''));
 }

@@ -61,9 +61,6 @@ pub struct TacticRules {
     pub points_per_tactic: u32,
     /// Tactics that a side can complete in one turn.
     pub max_per_turn: u32,
-    /// Tactics of one card that a side can complete in one turn. Absent in a season without cards.
-    #[serde(default, skip_serializing_if = "Option::is_none")]
-    pub max_per_card_per_turn: Option<u32>,
     /// In a season without cards, the tactics from which a side picks one at the start of its turn.
     pub named_tactics: Vec<String>,
     /// True when `namedTactics` is incomplete, so that a player can type another name.
