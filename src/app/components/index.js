@@ -30,6 +30,7 @@ export * from './heraldry/FactionPanel';
 export * from './heraldry/FactionSheet';
 export * from './heraldry/alliances';
 export * from './heraldry/factionGlyphs';
+export * from './layout/DeferredContent';
 export * from './layout/Row';
 export * from './layout/Screen';
 export * from './layout/ScreenHeader';
