@@ -1,5 +1,5 @@
 import {addMonths} from 'date-fns/addMonths';
-import {createObservable} from 'infra/support/observable';
+import {createObservable} from 'core/observable';
 import {systemEnvironment} from 'infra/support/systemEnvironment';
 
 const PRODUCT = {productId: 'warhost.premium.monthly', price: '£1.99', period: 'month'};

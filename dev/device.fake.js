@@ -1,4 +1,4 @@
-import {createObservable} from 'infra/support/observable';
+import {createObservable} from 'core/observable';
 
 function createFakeClipboard() {
     let text = '';

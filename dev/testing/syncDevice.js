@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy.js';
 import {createAccountServices} from 'app/composition/createAccountServices';
 import {createPreferenceStore} from 'infra/storage/preferenceStore';
 import {createRecordRepository} from 'infra/storage/recordRepository';
-import {createObservable} from 'infra/support/observable';
+import {createObservable} from 'core/observable';
 import {runSyncCycle} from 'infra/sync/syncCycle';
 import {TEST_CREDENTIALS} from './signedInPorts';
 

@@ -11,7 +11,7 @@ import {FONTS, getMaxTextScale, PROPORTIONAL_FIGURES, useTheme} from 'app/theme'
  * @param {boolean} [props.isProportional] For a decimal or a percentage in a figure variant.
  */
 export function Text({variant = 'body', color = 'textPrimary', align, isProportional = false, style, ...textProps}) {
-    const {textStyles, textScale, resolveColor} = useTheme();
+    const {textStyles, textColorStyles, textScale} = useTheme();
 
     return (
         <NativeText
@@ -21,7 +21,7 @@ export function Text({variant = 'body', color = 'textPrimary', align, isProporti
                 textStyles[variant],
                 styles[align],
                 isProportional && styles.proportional,
-                {color: resolveColor(color)},
+                textColorStyles[color] ?? {color},
                 style,
             ]}
             {...textProps}
@@ -37,11 +37,11 @@ export function Text({variant = 'body', color = 'textPrimary', align, isProporti
  * @param {keyof typeof FONTS} [props.font]
  */
 export function Span({color, font, style, ...textProps}) {
-    const {resolveColor} = useTheme();
+    const {textColorStyles} = useTheme();
 
     return (
         <NativeText
-            style={[color && {color: resolveColor(color)}, font && {fontFamily: FONTS[font]}, style]}
+            style={[color && (textColorStyles[color] ?? {color}), font && {fontFamily: FONTS[font]}, style]}
             {...textProps}
         />
     );

@@ -1,13 +1,8 @@
 import {skipToken, useQuery, useQueryClient} from '@tanstack/react-query';
-import noop from 'lodash/noop.js';
-import {useEffect, useMemo, useRef, useSyncExternalStore} from 'react';
+import {useEffect, useMemo, useRef} from 'react';
 import {useObservable} from './useObservable';
-import {useIsScreenFocused} from './useScreenFocus';
+import {useObservableWhileFocused} from './useScreenFocus';
 import {useServices} from './useServices';
-
-function skipSubscription() {
-    return noop;
-}
 
 function compareByRecency(first, second) {
     return Number(first.updatedAt < second.updatedAt) - Number(first.updatedAt > second.updatedAt);
@@ -78,10 +73,8 @@ export function useRecord(id) {
     });
 }
 
-/** A covered screen does not render for a change until it is focused again. */
 function useSummariesById() {
-    const {subscribe, getValue} = useRecordStore().summariesById;
-    return useSyncExternalStore(useIsScreenFocused() ? subscribe : skipSubscription, getValue);
+    return useObservableWhileFocused(useRecordStore().summariesById);
 }
 
 /**

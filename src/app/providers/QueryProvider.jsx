@@ -1,7 +1,10 @@
-import {focusManager, onlineManager, QueryClient, QueryClientProvider} from '@tanstack/react-query';
+import {focusManager, notifyManager, onlineManager, QueryClient, QueryClientProvider} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import {useServices} from 'app/hooks';
+
+// The default scheduler is a timer, which shows an edit or a loaded record a frame late.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Most queries read the device, where nothing goes stale. A query of the API sets its own `networkMode`. */
 const DEFAULT_OPTIONS = {

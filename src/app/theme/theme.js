@@ -28,6 +28,7 @@ export function createTheme({scheme, textScale, isMotionReduced}) {
                 scaleTextStyle(style, Math.min(textScale, getMaxTextScale(variant))),
             ),
         ),
+        textColorStyles: StyleSheet.create(mapValues(colors, (color) => ({color}))),
         /** Accepts a `ColorName` or a literal colour. */
         resolveColor: (color) => colors[color] ?? color,
     };

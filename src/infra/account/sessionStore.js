@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual.js';
 import noop from 'lodash/noop.js';
 import {decodeValue, encodeValue} from 'infra/storage/storedValues';
-import {createObservable} from 'infra/support/observable';
+import {createObservable} from 'core/observable';
 import {createTaskQueue} from 'infra/support/taskQueue';
 
 /**

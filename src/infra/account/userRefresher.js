@@ -1,5 +1,5 @@
 import {HttpStatusCode} from 'axios';
-import {createObservable} from 'infra/support/observable';
+import {createObservable} from 'core/observable';
 import {createTaskQueue} from 'infra/support/taskQueue';
 
 /**
@@ -28,7 +28,7 @@ async function postPurchase(client, {store, purchaseToken}) {
  *
  * @param {object} dependencies
  * @param {ReturnType<typeof import('./sessionStore').createSessionStore>} dependencies.sessionStore
- * @param {import('infra/support/observable').Observable<import('core/ports/billing').StoreEntitlement | null>} dependencies.entitlement
+ * @param {import('core/observable').Observable<import('core/ports/billing').StoreEntitlement | null>} dependencies.entitlement
  * @param {import('core/sync/records').Environment} dependencies.environment
  */
 export function createUserRefresher({sessionStore, entitlement, environment}) {

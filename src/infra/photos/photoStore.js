@@ -1,7 +1,7 @@
 import union from 'lodash/union.js';
 import {formatPhotoUri} from 'core/collection';
 import {decodeValue, encodeValue, listKeys} from 'infra/storage/storedValues';
-import {createObservable} from 'infra/support/observable';
+import {createObservable} from 'core/observable';
 import {createTaskQueue} from 'infra/support/taskQueue';
 import {selectUnreferencedPhotoIds} from './photoReferences';
 

@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual.js';
 import noop from 'lodash/noop.js';
 import {reconcileEntitlement} from 'core/premium';
 import {decodeValue, encodeValue} from 'infra/storage/storedValues';
-import {createObservable} from 'infra/support/observable';
+import {createObservable} from 'core/observable';
 
 const ENTITLEMENT_KEY = 'entitlement';
 const STORE_TIMEOUT_MS = 15 * 1000;

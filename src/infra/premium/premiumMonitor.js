@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual.js';
 import {getPremiumStatus} from 'core/premium';
-import {createObservable} from 'infra/support/observable';
+import {createObservable} from 'core/observable';
 
 /** `setTimeout` overflows at about 25 days, which is shorter than a subscription period. */
 const MAX_TIMER_DELAY_MS = 60 * 60 * 1000;
@@ -9,8 +9,8 @@ const MAX_TIMER_DELAY_MS = 60 * 60 * 1000;
  * Keeps the `PremiumStatus` current as the entitlement, the session and the time change.
  *
  * @param {object} dependencies
- * @param {import('infra/support/observable').Observable<import('core/ports/billing').StoreEntitlement | null>} dependencies.entitlement
- * @param {import('infra/support/observable').Observable<import('infra/account/sessionStore').Session | null>} dependencies.session
+ * @param {import('core/observable').Observable<import('core/ports/billing').StoreEntitlement | null>} dependencies.entitlement
+ * @param {import('core/observable').Observable<import('infra/account/sessionStore').Session | null>} dependencies.session
  * @param {import('core/sync/records').Environment} dependencies.environment
  * @param {() => void} dependencies.onExpiry Called when `expiresAt` passes, to look for a renewal.
  */

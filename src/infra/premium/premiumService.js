@@ -1,7 +1,7 @@
 import noop from 'lodash/noop.js';
 import {createUserRefresher} from 'infra/account/userRefresher';
 import {createAuthorizedClient} from 'infra/api/authorizedClient';
-import {createObservable} from 'infra/support/observable';
+import {createObservable} from 'core/observable';
 import {createEntitlementStore} from './entitlementStore';
 import {createPremiumMonitor} from './premiumMonitor';
 

@@ -1,4 +1,4 @@
-import {createObservable} from 'infra/support/observable';
+import {createObservable} from 'core/observable';
 import {createTaskQueue} from 'infra/support/taskQueue';
 import {decodeValue, encodeValue} from './storedValues';
 

@@ -1,5 +1,5 @@
 import chunk from 'lodash/chunk.js';
-import {createObservable} from 'infra/support/observable';
+import {createObservable} from 'core/observable';
 import {removeNamespaces} from './recordStorage';
 import {createRecordStore} from './recordStore';
 import {createRecordSummarizer} from './recordSummarizer';

@@ -6,7 +6,7 @@ import once from 'lodash/once.js';
 import union from 'lodash/union.js';
 import zip from 'lodash/zip.js';
 import {createRecord, editRecord} from 'core/sync';
-import {createObservable} from 'infra/support/observable';
+import {createObservable} from 'core/observable';
 import {createTaskQueue} from 'infra/support/taskQueue';
 import {createRecordStorage} from './recordStorage';
 

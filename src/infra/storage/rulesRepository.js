@@ -2,7 +2,7 @@ import noop from 'lodash/noop.js';
 import once from 'lodash/once.js';
 import {createFactionRules, SNAPSHOT_SCHEMA_VERSION} from 'core/rules';
 import {fetchLatestSnapshot} from 'infra/api/rulesApi';
-import {createObservable} from 'infra/support/observable';
+import {createObservable} from 'core/observable';
 import {createTaskQueue} from 'infra/support/taskQueue';
 import {createSnapshotStorage, SHARED_PART} from './snapshotStorage';
 
@@ -118,7 +118,7 @@ export function createRulesRepository({storage, apiClient, bundledRules}) {
     }
 
     return {
-        /** @type {import('infra/support/observable').Observable<import('core/rules/snapshot').RulesManifest>} */
+        /** @type {import('core/observable').Observable<import('core/rules/snapshot').RulesManifest>} */
         manifest,
         /** The fraction received while a new snapshot downloads, and otherwise null. */
         downloadProgress,

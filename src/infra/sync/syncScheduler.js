@@ -1,6 +1,6 @@
 import {calculateRetryDelay} from 'core/sync';
 import {ApiError} from 'infra/api/apiError';
-import {createObservable} from 'infra/support/observable';
+import {createObservable} from 'core/observable';
 
 /**
  * Runs one cycle at a time, and repeats a failed one with backoff. It starts disabled.

@@ -5,6 +5,9 @@ import {createThemedStyles, RADII, SPACING} from 'app/theme';
 import {Card} from '../cards/Card';
 
 const SKELETON_DELAY_MS = 200;
+const EMBLEM_HEIGHT = 36;
+const ROW_HEIGHT = EMBLEM_HEIGHT + 2 * SPACING.card;
+const ACCESSIBILITY_PROPS = {accessible: true, role: 'progressbar', 'aria-label': 'Loading'};
 
 /**
  * A skeleton of card rows. It stays blank at first, so that a fast load does not flash.
@@ -20,8 +23,12 @@ export function LoadingState({rowCount = 5, style}) {
         return () => clearTimeout(timer);
     }, []);
 
+    if (!isVisible) {
+        const borderCount = rowCount + 1;
+        return <View {...ACCESSIBILITY_PROPS} style={[{height: rowCount * ROW_HEIGHT + borderCount}, style]} />;
+    }
     return (
-        <Card accessible role="progressbar" aria-label="Loading" style={[!isVisible && styles.hidden, style]}>
+        <Card {...ACCESSIBILITY_PROPS} style={style}>
             {times(rowCount, (index) => (
                 <View key={index} style={styles.row}>
                     <View style={[styles.block, styles.emblem]} />
@@ -36,11 +43,10 @@ export function LoadingState({rowCount = 5, style}) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-    hidden: {opacity: 0},
     row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.card, padding: SPACING.card},
     lines: {flex: 1, gap: SPACING.gap},
     block: {borderRadius: RADII.badge, backgroundColor: colors.surfaceRaised},
-    emblem: {width: 32, height: 36},
+    emblem: {width: 32, height: EMBLEM_HEIGHT},
     title: {width: '60%', height: 14},
     detail: {width: '35%', height: 10},
 }));

@@ -10,18 +10,9 @@ import {openTab} from '../tabs';
 const ROUTE_NAMES_BY_LINK_TYPE = {faction: 'Faction', warscroll: 'Warscroll'};
 const ROUTE_NAMES_BY_REFERENCE = {quickReference: 'QuickReference', season: 'SeasonRules', glossary: 'Glossary'};
 
-/** `navigate` would replace the params of a current route of the same name. The focus check ignores a second tap. */
-function pushRoute(navigation, name, params) {
-    if (navigation.isFocused()) {
-        navigation.push(name, params);
-    }
-}
-
+/** It pushes, because `navigate` would replace the params of a current route of the same name. */
 function usePageOpener(navigation) {
-    return useCallback(
-        ({type, ...params}) => pushRoute(navigation, ROUTE_NAMES_BY_LINK_TYPE[type], params),
-        [navigation],
-    );
+    return useCallback(({type, ...params}) => navigation.push(ROUTE_NAMES_BY_LINK_TYPE[type], params), [navigation]);
 }
 
 function RulesRoute({navigation}) {
