@@ -1,3 +1,5 @@
+import noop from 'lodash/noop.js';
+import {findGameInProgress} from 'core/games';
 import {bundledRules} from 'infra/storage/bundledRules';
 import {createPreferenceStore} from 'infra/storage/preferenceStore';
 import {createRecordRepository} from 'infra/storage/recordRepository';
@@ -29,6 +31,14 @@ import {createShareServices} from './createShareServices';
 
 /** @typedef {ReturnType<typeof createServices>} Services */
 
+/** Lets the tracker render at once, with no loading state. The tracker itself reports an unreadable record. */
+async function preloadGameInProgress(store) {
+    const game = findGameInProgress(store.getSummaries('game'));
+    if (game) {
+        await store.preloadRecord(game.id).catch(noop);
+    }
+}
+
 /**
  * Builds the repositories and background services on top of the ports.
  *
@@ -51,6 +61,7 @@ export function createServices(ports) {
         async startServices() {
             await Promise.all([preferences.loadPreferences(), rules.loadManifest()]);
             const stopAccount = await accountServices.startAccount();
+            await preloadGameInProgress(records.activeStore.getValue());
             const stopPhotoTransfers = photoServices.startPhotoTransfers();
 
             return function stopServices() {

@@ -15,21 +15,22 @@ export function useIsScreenFocused() {
 }
 
 /**
- * Works as `useObservable` does, but a covered screen does not render for a change until it is focused again.
+ * Works as `useSyncExternalStore` does, but a covered screen does not render for a change until it is focused again.
  *
  * @template Value
- * @param {import('core/observable').Observable<Value>} observable
+ * @param {(listener: () => void) => () => void} subscribeToStore
+ * @param {() => Value} getSnapshot
  * @returns {Value}
  */
-export function useObservableWhileFocused(observable) {
+export function useStoreWhileFocused(subscribeToStore, getSnapshot) {
     const focus = useContext(ScreenFocusContext);
     const subscribe = useCallback(
         (onChange) => {
             const notifyIfFocused = () => focus.getValue() && onChange();
-            const unsubscribers = [observable.subscribe(notifyIfFocused), focus.subscribe(notifyIfFocused)];
+            const unsubscribers = [subscribeToStore(notifyIfFocused), focus.subscribe(notifyIfFocused)];
             return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
         },
-        [observable, focus],
+        [subscribeToStore, focus],
     );
-    return useSyncExternalStore(subscribe, observable.getValue);
+    return useSyncExternalStore(subscribe, getSnapshot);
 }

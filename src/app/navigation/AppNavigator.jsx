@@ -2,14 +2,7 @@ import {DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef}
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo, useState} from 'react';
 import {findGameInProgress} from 'core/games';
-import {
-    selectSummaries,
-    useRecordCacheUpdates,
-    useRecordStore,
-    useRulesUpdate,
-    useServices,
-    useSetting,
-} from 'app/hooks';
+import {useRecordCacheUpdates, useRecordStore, useRulesUpdate, useServices, useSetting} from 'app/hooks';
 import {useForegroundRefresh} from 'app/hooks/useForegroundRefresh';
 import {useTheme} from 'app/theme';
 import {PaywallProvider} from './PaywallProvider';
@@ -59,7 +52,7 @@ function useInitialState() {
         if (!hasSeenWelcome && !session.getValue()) {
             return {routes: [{name: 'Welcome'}]};
         }
-        const game = findGameInProgress(selectSummaries(store.summariesById.getValue(), 'game'));
+        const game = findGameInProgress(store.getSummaries('game'));
         return {routes: [{name: HOME_TAB}, ...(game ? [{name: 'GameTracker', params: {gameId: game.id}}] : [])]};
     });
     return initialState;

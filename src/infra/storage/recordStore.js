@@ -9,6 +9,7 @@ import {createRecord, editRecord} from 'core/sync';
 import {createObservable} from 'core/observable';
 import {createTaskQueue} from 'infra/support/taskQueue';
 import {createRecordStorage} from './recordStorage';
+import {createSummarySelectors} from './summarySelectors';
 
 /** @typedef {import('core/sync/records').LocalRecord} LocalRecord */
 
@@ -125,19 +126,24 @@ export function createRecordStore({storage, namespace, summarizer, environment})
 
     async function loadSummaries() {
         const savedIds = difference(await recordStorage.listIds(), unsavedIds.getValue());
-        const currentSummaries = (await recordStorage.readSummaries(savedIds)).filter(
-            (summary) => summary && summarizer.isCurrent(summary),
-        );
-        publishSummaries(currentSummaries);
-        const currentIds = currentSummaries.map((summary) => summary.id);
-        await rebuildSummaries([...difference(savedIds, currentIds), ...unsavedIds.getValue()]);
+        const summaries = await recordStorage.readSummaries(savedIds);
+        const isCurrent = (summary) => summary && summarizer.isCurrent(summary);
+        publishSummaries(summaries.filter(isCurrent));
+        const outdatedIds = savedIds.filter((id, index) => !isCurrent(summaries[index]));
+        await rebuildSummaries([...outdatedIds, ...unsavedIds.getValue()]);
     }
 
-    async function openRecord(id) {
+    async function cacheRecord(id) {
         const [record] = await readRecords([id]);
         if (record) {
             cachedRecordsById.set(id, record);
-        } else if (summariesById.getValue().has(id)) {
+        }
+        return record;
+    }
+
+    async function openRecord(id) {
+        const record = await cacheRecord(id);
+        if (!record && summariesById.getValue().has(id)) {
             await rebuildSummaries([id]);
             throw new Error(`record ${id} in namespace ${namespace} is unreadable`);
         }
@@ -185,6 +191,7 @@ export function createRecordStore({storage, namespace, summarizer, environment})
         namespace,
         /** A Map of every record's `RecordSummary`, including tombstones and unreadable records. */
         summariesById,
+        ...createSummarySelectors(summariesById),
         /** The records of the latest change, from an edit or from sync. */
         changedRecords,
         /** The ids of records whose latest write failed. */
@@ -199,6 +206,10 @@ export function createRecordStore({storage, namespace, summarizer, environment})
         loadSummaries: () => enqueueTask(loadSummaries),
         /** Resolves with the record or null, and keeps it in memory for fast edits. Rejects when it is unreadable. */
         openRecord: (id) => enqueueTask(() => openRecord(id)),
+        /** Reads the record into memory. An unreadable one is left for `openRecord` to report. */
+        preloadRecord: (id) => enqueueTask(() => cacheRecord(id)),
+        /** Returns the record when it is in memory, and otherwise undefined. */
+        getCachedRecord: (id) => cachedRecordsById.get(id),
         /** Resolves with a record or null for each id. */
         readRecords: (ids) => enqueueTask(() => readRecords(ids)),
         /**

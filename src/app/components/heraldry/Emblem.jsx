@@ -1,6 +1,6 @@
-import {memo, useId} from 'react';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Svg, {ClipPath, Defs, Path, Rect} from 'react-native-svg';
+import Svg, {Path} from 'react-native-svg';
 import {HERALDRY_COLORS, TONES, useTheme} from 'app/theme';
 import {Icon} from '../Icon';
 import {getAllianceColor, getAllianceShapes} from './alliances';
@@ -42,18 +42,12 @@ function EmblemFrame({width, icon, iconColor, children}) {
  * @type {React.FC<{faction: Heraldry, width?: number}>}
  */
 export const FactionEmblem = memo(function FactionEmblemContent({faction, width = 40}) {
-    const clipId = useId();
-    const {emblemPath} = getAllianceShapes(faction.grandAlliance);
+    const {emblemPath, rightHalfPath} = getAllianceShapes(faction.grandAlliance);
 
     return (
         <EmblemFrame width={width} icon={getFactionIcon(faction)} iconColor="onFaction">
-            <Defs>
-                <ClipPath id={clipId}>
-                    <Rect x={VIEW_BOX_WIDTH / 2} width={VIEW_BOX_WIDTH / 2} height={VIEW_BOX_HEIGHT} />
-                </ClipPath>
-            </Defs>
             <Path d={emblemPath} fill={faction.color} />
-            <Path d={emblemPath} fill={HERALDRY_COLORS.shade} fillOpacity={0.18} clipPath={`url(#${clipId})`} />
+            <Path d={rightHalfPath} fill={HERALDRY_COLORS.shade} fillOpacity={0.18} />
             <Path
                 d={emblemPath}
                 transform={INNER_LINE_TRANSFORM}

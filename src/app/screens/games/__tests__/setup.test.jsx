@@ -1,6 +1,5 @@
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import times from 'lodash/times.js';
-import {selectSummaries} from 'app/hooks';
 import {createFakeEnvironment} from 'dev/environment.fake';
 import {createSeedList} from 'dev/seed/lists';
 import {addPoints, applySteps, buildGame} from 'dev/testing/gameBuilders';
@@ -13,7 +12,7 @@ async function openForm(controlName, options) {
     const {records} = await renderApp(options);
     await pressControl('Games', 'tab');
     await pressControl(controlName);
-    return {readSavedGame: () => selectSummaries(records.activeStore.getValue().summariesById.getValue(), 'game')[0]};
+    return {readSavedGame: () => records.activeStore.getValue().getSummaries('game')[0]};
 }
 
 async function chooseFaction(fieldLabel, name) {

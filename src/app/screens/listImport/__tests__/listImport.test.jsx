@@ -1,7 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {strToU8} from 'fflate';
 import {createListLink} from 'core/listFormats';
-import {selectSummaries} from 'app/hooks';
 import {createFakeEnvironment} from 'dev/environment.fake';
 import {createSeedGame} from 'dev/seed/games';
 import {LISTBOT_TEXT, MISSPELLED_TEXT, PLAIN_TEXT} from 'dev/seed/importSamples';
@@ -21,7 +20,7 @@ const GAME_RECORD = {
 
 async function readBodies({records}, kind) {
     const store = records.activeStore.getValue();
-    const ids = selectSummaries(store.summariesById.getValue(), kind).map(({id}) => id);
+    const ids = store.getSummaries(kind).map(({id}) => id);
     return (await store.readRecords(ids)).map(({body}) => body);
 }
 
