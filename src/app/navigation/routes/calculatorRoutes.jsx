@@ -11,10 +11,9 @@ function CalculatorRoute({navigation}) {
     const [savedSetup, saveSetup] = usePreference('calculatorSetup', DEFAULT_SETUP);
     const [setup, setSetup] = useState(savedSetup);
     useEffect(() => saveSetup(setup), [setup, saveSetup]);
+    const openMatchups = useCallback(() => navigation.navigate('Matchups'), [navigation]);
 
-    return (
-        <CalculatorScreen setup={setup} onChange={setSetup} onOpenMatchups={() => navigation.navigate('Matchups')} />
-    );
+    return <CalculatorScreen setup={setup} onChange={setSetup} onOpenMatchups={openMatchups} />;
 }
 
 function DamageOddsRoute({route, navigation}) {

@@ -1,11 +1,21 @@
-import {useCallback, useRef, useState} from 'react';
+import {memo, useCallback, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Grid from 'lucide-react-native/icons/grid-3x3';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Scale from 'lucide-react-native/icons/scale';
 import {DEFAULT_SETUP, replaceAttacker, startComparison, swapUnits} from 'core/damage';
-import {Card, CardItem, IconButton, Screen, ScreenContent, ScreenHeader, showToast, TabHeader} from 'app/components';
+import {
+    Card,
+    CardItem,
+    DeferredContent,
+    IconButton,
+    Screen,
+    ScreenContent,
+    ScreenHeader,
+    showToast,
+    TabHeader,
+} from 'app/components';
 import {SPACING} from 'app/theme';
 import {ATTACKER_LETTERS} from './attackerLabels';
 import {AttackerSection} from './inputs/AttackerSection';
@@ -46,7 +56,7 @@ function CalculatorHeader({setup, canSwap, onChange, onBack, onOpenMatchups}) {
     );
 }
 
-function ToolsCard({onCompare, onOpenMatchups}) {
+const ToolsCard = memo(function ToolsCardContent({onCompare, onOpenMatchups}) {
     const tools = [
         {icon: Scale, title: 'Compare two attackers', detail: 'Another unit, or other bonuses', onPress: onCompare},
         {icon: Grid, title: 'Matchups', detail: 'One list against another, unit by unit', onPress: onOpenMatchups},
@@ -61,7 +71,7 @@ function ToolsCard({onCompare, onOpenMatchups}) {
             </Card>
         )
     );
-}
+});
 
 /**
  * The damage calculator: a tab, or with `onBack` a screen pushed above another.
@@ -72,7 +82,7 @@ function ToolsCard({onCompare, onOpenMatchups}) {
  * @param {() => void} [props.onBack]
  * @param {() => void} [props.onOpenMatchups]
  */
-export function CalculatorScreen({setup, onChange, onBack, onOpenMatchups}) {
+export const CalculatorScreen = memo(function CalculatorScreenContent({setup, onChange, onBack, onOpenMatchups}) {
     const {attackers, target, results} = useCalculator(setup);
     const [areFiguresHidden, setAreFiguresHidden] = useState(false);
     const scrollRef = useRef(null);
@@ -90,10 +100,10 @@ export function CalculatorScreen({setup, onChange, onBack, onOpenMatchups}) {
         [onChange],
     );
 
-    function compareAttackers() {
-        onChange(startComparison(setup));
+    const compareAttackers = useCallback(() => {
+        onChange(startComparison);
         scrollRef.current.scrollTo({y: 0, animated: false});
-    }
+    }, [onChange]);
 
     return (
         <Screen>
@@ -138,14 +148,16 @@ export function CalculatorScreen({setup, onChange, onBack, onOpenMatchups}) {
                         odds={analysis.odds}
                         onChange={onChange}
                     />
-                    <SaveTable analyses={results.analyses} targetSave={target.side?.profile.save} />
+                    <DeferredContent>
+                        <SaveTable analyses={results.analyses} targetSave={target.side?.profile.save} />
+                    </DeferredContent>
                     <ToolsCard onCompare={isComparing ? undefined : compareAttackers} onOpenMatchups={onOpenMatchups} />
                 </ScreenContent>
                 {areFiguresHidden && !results.isLoading && <ResultBar analysis={analysis} />}
             </View>
         </Screen>
     );
-}
+});
 
 const styles = StyleSheet.create({
     body: {flex: 1},

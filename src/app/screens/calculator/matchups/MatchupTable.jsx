@@ -1,7 +1,7 @@
 import {memo, useMemo, useState} from 'react';
 import {Animated, useWindowDimensions, View} from 'react-native';
 import {countModelsLeft, getHealthLeft} from 'core/damage';
-import {Span, Text} from 'app/components';
+import {DeferredContent, Span, Text} from 'app/components';
 import {useTextFit} from 'app/hooks/useTextFit';
 import {createThemedStyles, SPACING} from 'app/theme';
 import {MatchupCell, MatchupLegend} from './MatchupCell';
@@ -98,19 +98,22 @@ function RowLabel({row: {attacker, isPartial}, height}) {
  */
 export const MatchupRows = memo(function MatchupRowsContent({grid: {rows, targets}, layout, onSelect}) {
     const styles = useStyles();
+    const visibleColumnCount = Math.ceil((useWindowDimensions().width - layout.labelWidth) / layout.columnWidth);
 
     function renderCells({attacker, matchups}) {
+        const cells = targets.map((target, index) => (
+            <MatchupCell
+                key={target.id}
+                matchup={matchups[index]}
+                pairName={`${attacker.name} against ${target.name}`}
+                width={layout.columnWidth}
+                onPress={() => onSelect(attacker, target)}
+            />
+        ));
         return (
             <View key={attacker.id} style={[styles.row, {height: layout.rowHeight}]}>
-                {targets.map((target, index) => (
-                    <MatchupCell
-                        key={target.id}
-                        matchup={matchups[index]}
-                        pairName={`${attacker.name} against ${target.name}`}
-                        width={layout.columnWidth}
-                        onPress={() => onSelect(attacker, target)}
-                    />
-                ))}
+                {cells.slice(0, visibleColumnCount)}
+                <DeferredContent>{cells.slice(visibleColumnCount)}</DeferredContent>
             </View>
         );
     }

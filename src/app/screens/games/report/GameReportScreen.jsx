@@ -1,7 +1,17 @@
 import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
 import {useMemo, useState} from 'react';
-import {Button, Notice, RecordLoader, Screen, ScreenContent, ScreenFooter, Section, showToast} from 'app/components';
+import {
+    Button,
+    DeferredContent,
+    Notice,
+    RecordLoader,
+    Screen,
+    ScreenContent,
+    ScreenFooter,
+    Section,
+    showToast,
+} from 'app/components';
 import {ConflictNotice} from 'app/components/sync/ConflictNotice';
 import {useHaptics, useServices} from 'app/hooks';
 import {useTextFit} from 'app/hooks/useTextFit';
@@ -15,6 +25,9 @@ import {GameDetails} from './GameDetails';
 import {ReportHeader, ReportPanels} from './ReportHeader';
 import {ResultForm} from './ResultForm';
 import {ScoreChart} from './ScoreChart';
+
+/** On the tallest phone, the logs of later rounds start below the visible area. */
+const MAX_VISIBLE_ROUND_COUNT = 2;
 
 /**
  * The report of a loaded game. In progress it is Game end, with the result to confirm; finished, it is read-only.
@@ -81,8 +94,10 @@ export function GameReport({record, onBack, onGameClosed}) {
                         onChangeNotes={(notes) => dispatch((latestGame) => ({...latestGame, notes}))}
                     />
                 )}
-                {playedRounds.map((roundState) => (
-                    <RoundLog key={roundState.round} state={state} roundState={roundState} />
+                {playedRounds.map((roundState, index) => (
+                    <DeferredContent key={roundState.round} isVisible={index < MAX_VISIBLE_ROUND_COUNT}>
+                        <RoundLog state={state} roundState={roundState} />
+                    </DeferredContent>
                 ))}
                 <Button label="Delete game" variant="dangerText" icon={Trash} onPress={() => setIsDeleting(true)} />
             </ScreenContent>

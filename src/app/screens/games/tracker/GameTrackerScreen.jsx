@@ -1,7 +1,10 @@
+import {useCallback} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {RecordLoader, Screen, ScreenContent, StorageNotices} from 'app/components';
+import {DeferredContent, RecordLoader, Screen, ScreenContent, StorageNotices} from 'app/components';
 import {ConflictNotice} from 'app/components/sync/ConflictNotice';
+import {useFactionRules} from 'app/hooks';
 import {SPACING} from 'app/theme';
+import {getSideSetup} from 'core/games';
 import {ForfeitNotice} from '../ForfeitNotice';
 import {GameReport} from '../report/GameReportScreen';
 import {ActionBar} from './ActionBar';
@@ -33,11 +36,21 @@ function ScoreView({tracker, notices, onEndGame}) {
     );
 }
 
+/** Keeps both lists' rules loaded, so that the Phases and Armies views open without a loading state. */
+function ArmyRulesPreloader({game}) {
+    useFactionRules(getSideSetup(game, 'me').list?.factionId);
+    useFactionRules(getSideSetup(game, 'opponent').list?.factionId);
+    return null;
+}
+
 function GameTracker({record, onBack, onEndGame, onEditSetup, onImportList, ...armyCallbacks}) {
     const tracker = useTracker(record);
+    const {openSheet} = tracker;
+    const game = record.body;
     const {viewName, position, setViewName, setPosition} = useTrackerPosition(record.id, tracker.state);
     const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_FULL_LAYOUT;
-    const chooseArmy = (side) => tracker.openSheet('armyChoice', {side, onImportList});
+    const chooseArmy = (side) => openSheet('armyChoice', {side, onImportList});
+    const openRoundSheet = useCallback(() => openSheet('round', {onEditSetup}), [openSheet, onEditSetup]);
     const notices = (
         <>
             <StorageNotices />
@@ -49,9 +62,11 @@ function GameTracker({record, onBack, onEndGame, onEditSetup, onImportList, ...a
     return (
         <Screen>
             <TrackerHeader
-                game={record.body}
+                currentRound={game.currentRound}
+                roundCount={game.rounds}
+                startedAt={game.startedAt}
                 onBack={onBack}
-                onPressRound={() => tracker.openSheet('round', {onEditSetup})}
+                onPressRound={openRoundSheet}
                 onEndGame={onEndGame}
             />
             <TrackerPanels tracker={tracker} isCompact={isCompact} isSummary={viewName !== 'score'} />
@@ -72,6 +87,9 @@ function GameTracker({record, onBack, onEndGame, onEditSetup, onImportList, ...a
             )}
             <ViewSwitcher viewName={viewName} onChange={setViewName} />
             <TrackerSheet tracker={tracker} />
+            <DeferredContent>
+                <ArmyRulesPreloader game={game} />
+            </DeferredContent>
         </Screen>
     );
 }

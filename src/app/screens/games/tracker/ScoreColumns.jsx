@@ -25,7 +25,7 @@ const TotalStepper = memo(function TotalStepperContent({dispatch, side, category
     );
 });
 
-function FuryFigure({icon, label, value}) {
+const FuryFigure = memo(function FuryFigureContent({icon, label, value}) {
     return (
         <Row gap={4}>
             <Icon source={icon} size={15} color="warning" />
@@ -37,7 +37,7 @@ function FuryFigure({icon, label, value}) {
             </Text>
         </Row>
     );
-}
+});
 
 function FuryRow({tracker: {state, openSheet}, side}) {
     const styles = useStyles();

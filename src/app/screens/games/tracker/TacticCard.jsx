@@ -1,5 +1,7 @@
+import isEqual from 'lodash/isEqual.js';
 import sumBy from 'lodash/sumBy.js';
 import Plus from 'lucide-react-native/icons/plus';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {Button, Row, Text, Touchable} from 'app/components';
 import {useTextFit} from 'app/hooks/useTextFit';
@@ -18,6 +20,31 @@ const LABEL_COLORS_BY_STATUS = {
     unavailable: 'textTertiary',
 };
 
+function StageTrackContent({stages, pointsPerTactic}) {
+    const styles = useStyles();
+    const {isNarrow} = useTextFit();
+
+    return (
+        <View style={styles.stages}>
+            {stages.map(({stage, status}, index) => (
+                <View key={stage} style={[styles.stage, index === stages.length - 1 && styles.lastStage]}>
+                    <Row gap={0}>
+                        <View style={[styles.gap, index > 0 && styles.connector]} />
+                        <StageMark status={status} points={pointsPerTactic} />
+                        <View style={[styles.gap, index < stages.length - 1 && styles.connector]} />
+                    </Row>
+                    <Text variant="micro" color={LABEL_COLORS_BY_STATUS[status]} align="center" numberOfLines={1}>
+                        {isNarrow ? stage.slice(0, SHORT_STAGE_NAME_LENGTH) : stage}
+                    </Text>
+                </View>
+            ))}
+        </View>
+    );
+}
+
+/** Compares by value, because `stages` is derived again after every event. */
+const StageTrack = memo(StageTrackContent, isEqual);
+
 /**
  * A card's stages, which open its picker, or "Choose card" in an empty slot.
  *
@@ -25,7 +52,6 @@ const LABEL_COLORS_BY_STATUS = {
  */
 export function TacticCard({tracker: {state, openSheet}, slot}) {
     const styles = useStyles();
-    const {isNarrow} = useTextFit();
     const {side, slotIndex} = slot;
     const card = state.game.armies[side].cards[slotIndex];
 
@@ -57,20 +83,7 @@ export function TacticCard({tracker: {state, openSheet}, slot}) {
                     {points}
                 </Text>
             </Row>
-            <View style={styles.stages}>
-                {stages.map(({stage, status}, index) => (
-                    <View key={stage} style={[styles.stage, index === stages.length - 1 && styles.lastStage]}>
-                        <Row gap={0}>
-                            <View style={[styles.gap, index > 0 && styles.connector]} />
-                            <StageMark status={status} points={getTacticRules(state.game).pointsPerTactic} />
-                            <View style={[styles.gap, index < stages.length - 1 && styles.connector]} />
-                        </Row>
-                        <Text variant="micro" color={LABEL_COLORS_BY_STATUS[status]} align="center" numberOfLines={1}>
-                            {isNarrow ? stage.slice(0, SHORT_STAGE_NAME_LENGTH) : stage}
-                        </Text>
-                    </View>
-                ))}
-            </View>
+            <StageTrack stages={stages} pointsPerTactic={getTacticRules(state.game).pointsPerTactic} />
         </Touchable>
     );
 }

@@ -1,4 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button, IconButton, Row, Text, Touchable} from 'app/components';
@@ -22,9 +23,22 @@ function ElapsedTime({startedAt}) {
 /**
  * The round and the elapsed time, between Leave and End game.
  *
- * @param {{game: import('core/ports/apiSchema').Game, onBack: () => void, onPressRound: () => void, onEndGame: () => void}} props
+ * @param {object} props
+ * @param {number} props.currentRound
+ * @param {number} props.roundCount
+ * @param {string} props.startedAt
+ * @param {() => void} props.onBack
+ * @param {() => void} props.onPressRound
+ * @param {() => void} props.onEndGame
  */
-export function TrackerHeader({game, onBack, onPressRound, onEndGame}) {
+export const TrackerHeader = memo(function TrackerHeaderContent({
+    currentRound,
+    roundCount,
+    startedAt,
+    onBack,
+    onPressRound,
+    onEndGame,
+}) {
     const insets = useSafeAreaInsets();
 
     return (
@@ -38,19 +52,19 @@ export function TrackerHeader({game, onBack, onPressRound, onEndGame}) {
                 />
             </View>
             <Touchable
-                aria-label={`Round ${game.currentRound} of ${game.rounds}`}
+                aria-label={`Round ${currentRound} of ${roundCount}`}
                 accessibilityHint="Changes the round or the set-up"
                 onPress={onPressRound}
                 style={styles.round}>
                 <Row gap={6} style={styles.titleRow}>
-                    <Text variant="title">Round {game.currentRound}</Text>
+                    <Text variant="title">Round {currentRound}</Text>
                     <Text variant="caption" color="textTertiary">
-                        of {game.rounds}
+                        of {roundCount}
                     </Text>
                 </Row>
                 <Row>
-                    <RoundDiamonds roundCount={game.rounds} currentRound={game.currentRound} />
-                    <ElapsedTime startedAt={game.startedAt} />
+                    <RoundDiamonds roundCount={roundCount} currentRound={currentRound} />
+                    <ElapsedTime startedAt={startedAt} />
                 </Row>
             </Touchable>
             <View style={styles.end}>
@@ -58,7 +72,7 @@ export function TrackerHeader({game, onBack, onPressRound, onEndGame}) {
             </View>
         </Row>
     );
-}
+});
 
 const styles = StyleSheet.create({
     header: {minHeight: 56, paddingLeft: 4, paddingRight: SPACING.gap},

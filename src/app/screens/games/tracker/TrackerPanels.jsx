@@ -1,6 +1,8 @@
+import isEqual from 'lodash/isEqual.js';
 import Flag from 'lucide-react-native/icons/flag';
 import Swords from 'lucide-react-native/icons/swords';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
+import {memo} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {FactionPanel, Icon, Row, Text, Touchable} from 'app/components';
 import {useHaptics} from 'app/hooks';
@@ -101,6 +103,23 @@ function SummaryPanel({faction, name, score, note, statuses}) {
     );
 }
 
+function SidePanelContent({statuses, isSummary, isCompact, isShort, ...panelProps}) {
+    if (isSummary) {
+        return <SummaryPanel {...panelProps} statuses={statuses} />;
+    }
+    if (isCompact) {
+        return <CompactPanel {...panelProps} statuses={statuses} />;
+    }
+    return (
+        <ScorePanel {...panelProps} minHeight={isShort ? SHORT_PANEL_HEIGHT : undefined}>
+            <StatusPills statuses={statuses} labelCount={2} />
+        </ScorePanel>
+    );
+}
+
+/** Compares by value, because `statuses` is derived again after every event. */
+const SidePanel = memo(SidePanelContent, isEqual);
+
 function formatPanelNote(state, side, isSummary) {
     if (isSummary) {
         return `${getResources(state, side).commandPoints} CP`;
@@ -123,7 +142,6 @@ export function TrackerPanels({tracker: {state, dispatch, openSheet}, isCompact,
     const factions = useGameFactions(game);
     const triggerHaptic = useHaptics();
     const isShort = useWindowDimensions().height < MIN_HEIGHT_FOR_TALL_SEASON_PANELS && game.season !== null;
-    const SmallPanel = isSummary ? SummaryPanel : CompactPanel;
 
     function givePriority(side) {
         if (game.season) {
@@ -152,13 +170,13 @@ export function TrackerPanels({tracker: {state, dispatch, openSheet}, isCompact,
                 accessibilityHint="Gives this side priority"
                 onPress={() => givePriority(side)}
                 style={styles.target}>
-                {isCompact || isSummary ? (
-                    <SmallPanel {...panelProps} statuses={statuses} />
-                ) : (
-                    <ScorePanel {...panelProps} minHeight={isShort ? SHORT_PANEL_HEIGHT : undefined}>
-                        <StatusPills statuses={statuses} labelCount={2} />
-                    </ScorePanel>
-                )}
+                <SidePanel
+                    {...panelProps}
+                    statuses={statuses}
+                    isSummary={isSummary}
+                    isCompact={isCompact}
+                    isShort={isShort}
+                />
             </Touchable>
         );
     }

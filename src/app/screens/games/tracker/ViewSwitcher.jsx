@@ -1,6 +1,7 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Shield from 'lucide-react-native/icons/shield';
 import Trophy from 'lucide-react-native/icons/trophy';
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {SegmentedControl, useBottomPadding} from 'app/components';
 import {SPACING} from 'app/theme';
@@ -18,7 +19,7 @@ const VIEW_OPTIONS = [
  *
  * @param {{viewName: TrackerViewName, onChange: (viewName: TrackerViewName) => void}} props
  */
-export function ViewSwitcher({viewName, onChange}) {
+export const ViewSwitcher = memo(function ViewSwitcherContent({viewName, onChange}) {
     return (
         <SegmentedControl
             accessibilityLabel="Tracker view"
@@ -28,7 +29,7 @@ export function ViewSwitcher({viewName, onChange}) {
             style={[styles.switcher, {marginBottom: useBottomPadding()}]}
         />
     );
-}
+});
 
 const styles = StyleSheet.create({
     switcher: {marginHorizontal: SPACING.card},

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import {usePreference} from 'app/hooks';
 import {resolvePhasePosition} from 'core/games';
 
@@ -7,6 +7,11 @@ import {resolvePhasePosition} from 'core/games';
 
 /** Older games start again from the Score view. */
 const MAX_REMEMBERED_GAME_COUNT = 5;
+const NO_ENTRIES = [];
+
+function findEntry(entries, gameId) {
+    return entries.find((entry) => entry.gameId === gameId) ?? {gameId, viewName: 'score'};
+}
 
 /**
  * Returns the view and the phase that this device shows for a game. Both survive a relaunch.
@@ -21,19 +26,23 @@ const MAX_REMEMBERED_GAME_COUNT = 5;
  * }}
  */
 export function useTrackerPosition(gameId, state) {
-    const [entries, setEntries] = usePreference('trackerPositions', []);
-    const entry = entries.find((other) => other.gameId === gameId) ?? {gameId, viewName: 'score'};
+    const [entries, setEntries] = usePreference('trackerPositions', NO_ENTRIES);
+    const entry = findEntry(entries, gameId);
     const {round, firstSide, turnSide, phase} = resolvePhasePosition(state, entry.position);
 
-    function saveEntry(changes) {
-        const otherEntries = entries.filter((other) => other !== entry);
-        setEntries([{...entry, ...changes}, ...otherEntries].slice(0, MAX_REMEMBERED_GAME_COUNT));
-    }
+    const saveEntry = useCallback(
+        (changes) => {
+            const nextEntry = {...findEntry(entries, gameId), ...changes};
+            const otherEntries = entries.filter((other) => other.gameId !== gameId);
+            setEntries([nextEntry, ...otherEntries].slice(0, MAX_REMEMBERED_GAME_COUNT));
+        },
+        [entries, gameId, setEntries],
+    );
 
     return {
         viewName: entry.viewName,
         position: useMemo(() => ({round, firstSide, turnSide, phase}), [round, firstSide, turnSide, phase]),
-        setViewName: (viewName) => saveEntry({viewName}),
-        setPosition: (position) => saveEntry({position}),
+        setViewName: useCallback((viewName) => saveEntry({viewName}), [saveEntry]),
+        setPosition: useCallback((position) => saveEntry({position}), [saveEntry]),
     };
 }

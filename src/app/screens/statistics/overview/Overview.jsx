@@ -1,9 +1,9 @@
-import {useDeferredValue, useMemo, useState} from 'react';
-import {Card, FigureRow, Touchable} from 'app/components';
+import {useMemo, useState} from 'react';
+import {Card, DeferredContent, FigureRow, Touchable} from 'app/components';
 import {FormStrip} from 'app/components/statistics/FormStrip';
 import {calculateStatistics, formatMean} from 'core/statistics';
 import {DetailPanels} from '../panels/DetailPanels';
-import {BreakdownSection} from '../parts/Breakdown';
+import {BreakdownSection, PREVIEW_ROW_COUNT} from '../parts/Breakdown';
 import {Findings} from './Findings';
 import {Headline} from './Headline';
 import {ScoringGroupSelector} from './ScoringGroupSelector';
@@ -49,11 +49,12 @@ function Averages({scoring, onOpenGames}) {
 export function Overview({games, ...callbacks}) {
     const statistics = useMemo(() => calculateStatistics(games), [games]);
     const scoring = useScoringChoice(statistics.scoringGroups);
-    // The panels start below the fold, so they are left out of the first render.
-    const arePanelsMounted = useDeferredValue(true, false);
-    const {total, recentGames} = statistics;
+    const {total, recentGames, breakdowns} = statistics;
     const {onOpenGames} = callbacks;
     const recentGameIds = recentGames.map(({id}) => id);
+    // Two full faction previews push the findings below the visible area.
+    const areFindingsVisible =
+        Math.min(breakdowns.myFaction.length, breakdowns.opponentFaction.length) < PREVIEW_ROW_COUNT;
 
     return (
         <>
@@ -62,8 +63,12 @@ export function Overview({games, ...callbacks}) {
             <Averages scoring={scoring} onOpenGames={onOpenGames} />
             <BreakdownSection dimension="myFaction" statistics={statistics} {...callbacks} />
             <BreakdownSection dimension="opponentFaction" statistics={statistics} {...callbacks} />
-            <Findings statistics={statistics} onOpenGames={onOpenGames} />
-            {arePanelsMounted && <DetailPanels statistics={statistics} scoring={scoring} {...callbacks} />}
+            <DeferredContent isVisible={areFindingsVisible}>
+                <Findings statistics={statistics} onOpenGames={onOpenGames} />
+            </DeferredContent>
+            <DeferredContent>
+                <DetailPanels statistics={statistics} scoring={scoring} {...callbacks} />
+            </DeferredContent>
         </>
     );
 }

@@ -34,7 +34,8 @@ export const BREAKDOWN_APPEARANCES = {
     },
 };
 
-const PREVIEW_ROW_COUNT = 4;
+/** The most rows that a `BreakdownSection` shows. */
+export const PREVIEW_ROW_COUNT = 4;
 
 /**
  * One row of a breakdown, which opens its games.

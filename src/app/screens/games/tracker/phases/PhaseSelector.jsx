@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {Icon, Text, Touchable} from 'app/components';
 import {useHaptics} from 'app/hooks';
@@ -39,7 +40,7 @@ function PhaseTile({phase, isSelected, onPress}) {
  *
  * @param {{phase: TurnPhase, onChange: (phase: TurnPhase) => void, style?: object}} props
  */
-export function PhaseSelector({phase, onChange, style}) {
+export const PhaseSelector = memo(function PhaseSelectorContent({phase, onChange, style}) {
     const styles = useStyles();
     const triggerHaptic = useHaptics();
 
@@ -55,7 +56,7 @@ export function PhaseSelector({phase, onChange, style}) {
             ))}
         </View>
     );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
     row: {flexDirection: 'row', gap: 4},

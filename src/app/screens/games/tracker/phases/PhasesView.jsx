@@ -54,7 +54,8 @@ export function PhasesView({tracker, notices, position, isCompact, onChangePosit
     const [side, setSide] = useState('me');
     const {army, checklist, toggleHidden} = useChecklist(state.game, side, position);
     const nextPosition = getNextPhasePosition(state, position);
-    const selectorProps = {phase: position.phase, onChange: (phase) => onChangePosition({...position, phase})};
+    const changePhase = useCallback((phase) => onChangePosition({...position, phase}), [onChangePosition, position]);
+    const selectorProps = {phase: position.phase, onChange: changePhase};
     const setUsed = useCallback(
         (change) => dispatch(setAbilityUsed, {...change, side, position}),
         [dispatch, side, position],
