@@ -1,37 +1,15 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Swords from 'lucide-react-native/icons/swords';
-import {useMemo, useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {useMemo} from 'react';
 import {validateList} from 'core/armyLists';
-import {Button, Divider, Screen, ScreenContent, ScreenFooter, StorageNotices} from 'app/components';
-import {ListResults} from 'app/components/statistics/ListResults';
-import {ConflictNotice} from 'app/components/sync/ConflictNotice';
+import {Button, Screen, ScreenFooter} from 'app/components';
 import {useRequirePremium} from 'app/hooks/usePremium';
 import {ListLoader} from '../ListLoader';
-import {ArmyOptionsCard} from './armyOptions/ArmyOptionsCard';
-import {SavedOptionsSection} from './armyOptions/SavedOptionsSection';
+import {EditorContent} from './EditorContent';
 import {EditorHeader} from './EditorHeader';
-import {EditorNotices} from './EditorNotices';
 import {EditorSheet} from './EditorSheet';
-import {ListOverview} from './ListOverview';
 import {PointsBar} from './PointsBar';
-import {Roster} from './Roster';
 import {useListEditor} from './useListEditor';
-
-/** Scrolling content with a line above it while it is scrolled. */
-function DividedContent({children}) {
-    const [isScrolled, setIsScrolled] = useState(false);
-    return (
-        <>
-            <Divider style={!isScrolled && styles.hidden} />
-            <ScreenContent
-                scrollEventThrottle={16}
-                onScroll={({nativeEvent}) => setIsScrolled(nativeEvent.contentOffset.y > 0)}>
-                {children}
-            </ScreenContent>
-        </>
-    );
-}
 
 function ListEditor({
     record,
@@ -60,16 +38,14 @@ function ListEditor({
                 onOpenMenu={() => editor.runAction({kind: 'openMenu', onOpenMatchups, onOpenCopy, onDeleted: onBack})}
             />
             <PointsBar {...editorProps} />
-            <DividedContent>
-                <StorageNotices />
-                <ConflictNotice record={record} onDiscarded={onBack} />
-                <EditorNotices {...editorProps} onReview={onReview} />
-                {resolvedList.army && <ArmyOptionsCard {...editorProps} />}
-                <Roster {...editorProps} />
-                {!resolvedList.army && <SavedOptionsSection resolvedList={resolvedList} />}
-                <ListOverview {...editorProps} />
-                <ListResults listId={record.id} onOpenStatistics={onOpenStatistics} />
-            </DividedContent>
+            <EditorContent
+                {...editorProps}
+                record={record}
+                isCovered={sheetAction?.kind === 'pickUnit'}
+                onDiscarded={onBack}
+                onReview={onReview}
+                onOpenStatistics={onOpenStatistics}
+            />
             <ScreenFooter>
                 <Button label="Play" icon={Swords} variant="secondary" flex={4} onPress={onPlay} />
                 <Button
@@ -106,7 +82,3 @@ export function ListEditorScreen({listId, ...callbacks}) {
         </ListLoader>
     );
 }
-
-const styles = StyleSheet.create({
-    hidden: {opacity: 0},
-});

@@ -5,9 +5,19 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import {StyleSheet} from 'react-native';
 import {canHireRegimentOfRenown, describeAuxiliaryCost, describeFreeSlots} from 'core/armyLists';
-import {Button, Card, OutlinedEmblem, Section, Span, Text} from 'app/components';
+import {Button, Card, DeferredContent, OutlinedEmblem, Section, Span, Text} from 'app/components';
 import {SPACING} from 'app/theme';
 import {ActionRow, UnitRow} from './UnitRow';
+
+/** The rows that fill the visible area of the tallest phone. */
+const VISIBLE_ROW_COUNT = 12;
+
+/** A regiment's heading and its "Add unit" row. */
+const EXTRA_ROWS_PER_REGIMENT = 2;
+
+function isVisibleBelow(regiments) {
+    return sumBy(regiments, ({units}) => units.length + EXTRA_ROWS_PER_REGIMENT) < VISIBLE_ROW_COUNT;
+}
 
 function UnitGroup({title, color, points, units, violations, editor, children}) {
     const caption = points > 0 && (
@@ -69,81 +79,81 @@ export function Roster({resolvedList, violations, editor}) {
     return (
         <>
             {army && units.length === 0 && <FirstRegimentPrompt onChooseHero={() => pickUnit({role: 'leader'})} />}
-            {regiments.map((regiment) => (
-                <UnitGroup
-                    key={regiment.id}
-                    title={regiment.name}
-                    points={regiment.points}
-                    units={regiment.units}
-                    {...groupProps}>
-                    {army && (
+            {regiments.map((regiment, index) => (
+                <DeferredContent key={regiment.id} isVisible={isVisibleBelow(regiments.slice(0, index))}>
+                    <UnitGroup title={regiment.name} points={regiment.points} units={regiment.units} {...groupProps}>
+                        {army && (
+                            <ActionRow
+                                icon={Plus}
+                                title="Add unit"
+                                aria-label={`Add unit to ${regiment.name}, ${describeFreeSlots(regiment)}`}
+                                valueText={describeFreeSlots(regiment)}
+                                onPress={() => pickUnit({role: 'member', regimentId: regiment.id})}
+                            />
+                        )}
+                    </UnitGroup>
+                </DeferredContent>
+            ))}
+            <DeferredContent isVisible={isVisibleBelow(regiments)}>
+                {' '}
+                {unassignedUnits.length > 0 && (
+                    <UnitGroup
+                        title="Not in a regiment"
+                        color="danger"
+                        points={sumBy(unassignedUnits, 'points')}
+                        units={unassignedUnits}
+                        {...groupProps}>
+                        {army && (
+                            <ActionRow
+                                icon={WandSparkles}
+                                title="Arrange regiments"
+                                onPress={() => editor.runAction({kind: 'arrange'})}
+                            />
+                        )}
+                    </UnitGroup>
+                )}
+                {regimentsOfRenown.map((regiment) => (
+                    <UnitGroup
+                        key={regiment.id}
+                        title={regiment.name}
+                        points={regiment.points}
+                        units={regiment.units}
+                        {...groupProps}>
+                        <ActionRow
+                            icon={ScrollText}
+                            title="Rules and options"
+                            valueText="Regiment of Renown"
+                            onPress={() => editor.runAction({kind: 'editRegimentOfRenown', regimentId: regiment.id})}
+                        />
+                    </UnitGroup>
+                ))}
+                {(army || auxiliaries.length > 0) && (
+                    <UnitGroup
+                        title="Auxiliaries"
+                        points={sumBy(auxiliaries, 'points') + auxiliarySurcharge}
+                        units={auxiliaries}
+                        {...groupProps}>
+                        {army && (
+                            <ActionRow
+                                icon={Plus}
+                                title="Add auxiliary unit"
+                                valueText={describeAuxiliaryCost(resolvedList)}
+                                onPress={() => pickUnit({role: 'auxiliary'})}
+                            />
+                        )}
+                    </UnitGroup>
+                )}
+                {canHireRegimentOfRenown(resolvedList) && (
+                    <UnitGroup title="Regiment of Renown" units={[]} {...groupProps}>
                         <ActionRow
                             icon={Plus}
-                            title="Add unit"
-                            aria-label={`Add unit to ${regiment.name}, ${describeFreeSlots(regiment)}`}
-                            valueText={describeFreeSlots(regiment)}
-                            onPress={() => pickUnit({role: 'member', regimentId: regiment.id})}
+                            title="Hire a regiment"
+                            valueText="+1 drop"
+                            onPress={() => editor.runAction({kind: 'pickRegimentOfRenown'})}
                         />
-                    )}
-                </UnitGroup>
-            ))}
-            {unassignedUnits.length > 0 && (
-                <UnitGroup
-                    title="Not in a regiment"
-                    color="danger"
-                    points={sumBy(unassignedUnits, 'points')}
-                    units={unassignedUnits}
-                    {...groupProps}>
-                    {army && (
-                        <ActionRow
-                            icon={WandSparkles}
-                            title="Arrange regiments"
-                            onPress={() => editor.runAction({kind: 'arrange'})}
-                        />
-                    )}
-                </UnitGroup>
-            )}
-            {regimentsOfRenown.map((regiment) => (
-                <UnitGroup
-                    key={regiment.id}
-                    title={regiment.name}
-                    points={regiment.points}
-                    units={regiment.units}
-                    {...groupProps}>
-                    <ActionRow
-                        icon={ScrollText}
-                        title="Rules and options"
-                        valueText="Regiment of Renown"
-                        onPress={() => editor.runAction({kind: 'editRegimentOfRenown', regimentId: regiment.id})}
-                    />
-                </UnitGroup>
-            ))}
-            {(army || auxiliaries.length > 0) && (
-                <UnitGroup
-                    title="Auxiliaries"
-                    points={sumBy(auxiliaries, 'points') + auxiliarySurcharge}
-                    units={auxiliaries}
-                    {...groupProps}>
-                    {army && (
-                        <ActionRow
-                            icon={Plus}
-                            title="Add auxiliary unit"
-                            valueText={describeAuxiliaryCost(resolvedList)}
-                            onPress={() => pickUnit({role: 'auxiliary'})}
-                        />
-                    )}
-                </UnitGroup>
-            )}
-            {canHireRegimentOfRenown(resolvedList) && (
-                <UnitGroup title="Regiment of Renown" units={[]} {...groupProps}>
-                    <ActionRow
-                        icon={Plus}
-                        title="Hire a regiment"
-                        valueText="+1 drop"
-                        onPress={() => editor.runAction({kind: 'pickRegimentOfRenown'})}
-                    />
-                </UnitGroup>
-            )}
+                    </UnitGroup>
+                )}
+            </DeferredContent>
         </>
     );
 }

@@ -85,7 +85,7 @@ export function UnitChoiceList({choices, availableTitle, onAdd, onOpenWarscroll,
             {...SCROLL_PROPS}
             data={createRows(choices, availableTitle)}
             renderItem={renderRow}
-            windowSize={5}
+            windowSize={3}
             contentContainerStyle={styles.content}
             {...listProps}
         />
