@@ -72,7 +72,7 @@ export function ItemList({items, filter, expandedFactionIds, isReadOnly, onToggl
             {...SCROLL_PROPS}
             data={rows}
             renderItem={renderRow}
-            initialNumToRender={12}
+            initialNumToRender={9}
             windowSize={5}
             contentContainerStyle={styles.content}
             {...listProps}

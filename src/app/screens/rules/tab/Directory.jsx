@@ -1,5 +1,6 @@
 import chunk from 'lodash/chunk.js';
 import sortBy from 'lodash/sortBy.js';
+import sumBy from 'lodash/sumBy.js';
 import BookA from 'lucide-react-native/icons/book-a';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -9,6 +10,7 @@ import {formatCount} from 'core/text';
 import {
     BannerRod,
     ChipRow,
+    DeferredContent,
     FactionEmblem,
     FactionPanel,
     getAllianceColor,
@@ -35,6 +37,15 @@ const REFERENCES = [
 
 /** Up to this many factions would leave most tiles of each alliance's row empty, so they hang as banners. */
 const MAX_BANNER_COUNT = 6;
+
+const TILE_COLUMN_COUNT = 3;
+
+/** The rows of faction tiles that fill the visible area of the tallest phone. */
+const VISIBLE_TILE_ROW_COUNT = 5;
+
+function countTileRows(groups) {
+    return sumBy(groups, ({factions}) => Math.ceil(factions.length / TILE_COLUMN_COUNT));
+}
 
 function FactionBanners({factions, onSelect}) {
     return chunk(factions, 2).map((rowFactions) => (
@@ -77,7 +88,7 @@ function AllianceSection({grandAlliance, factions, onSelect}) {
             color={color}
             titleColor={color}
             caption={formatCount(factions.length, 'faction')}>
-            <TileGrid columnCount={3}>
+            <TileGrid columnCount={TILE_COLUMN_COUNT}>
                 {sortBy(factions, 'isLegends').map((faction) => (
                     <Tile
                         key={faction.id}
@@ -129,7 +140,13 @@ export const Directory = memo(function DirectoryContent({
             {factions.length <= MAX_BANNER_COUNT ? (
                 <FactionBanners factions={groups.flatMap((group) => group.factions)} onSelect={openFaction} />
             ) : (
-                groups.map((group) => <AllianceSection key={group.grandAlliance} {...group} onSelect={openFaction} />)
+                groups.map((group, index) => (
+                    <DeferredContent
+                        key={group.grandAlliance}
+                        isVisible={countTileRows(groups.slice(0, index)) < VISIBLE_TILE_ROW_COUNT}>
+                        <AllianceSection {...group} onSelect={openFaction} />
+                    </DeferredContent>
+                ))
             )}
         </ScreenContent>
     );
