@@ -5,12 +5,11 @@ import {useRulesManifest} from './useRules';
 import {useServices} from './useServices';
 
 /**
- * Builds the search index of the loaded rules, once per version.
+ * Builds the search index of the loaded rules in the background, once per version.
  *
- * @param {{isEnabled?: boolean}} [options] Nothing is parsed or indexed until `isEnabled` is true.
  * @returns {import('@tanstack/react-query').UseQueryResult<import('core/rules/search/searchIndex').SearchIndex>}
  */
-export function useSearchIndex({isEnabled = true} = {}) {
+export function useSearchIndex() {
     const {rules} = useServices();
     const {version, factions} = useRulesManifest();
 
@@ -22,7 +21,6 @@ export function useSearchIndex({isEnabled = true} = {}) {
                 factionIds: factions.map(({id}) => id),
                 loadFactionRules: rules.loadFactionRules,
             }),
-        enabled: isEnabled,
         gcTime: Infinity,
     });
 }

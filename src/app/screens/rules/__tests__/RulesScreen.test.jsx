@@ -69,8 +69,8 @@ test('an alliance without results offers every alliance', async () => {
 test('Retry builds the index after a failed read', async () => {
     const ports = createTestPorts();
     await renderApp({ports});
-    await pressControl('Rules', 'tab');
     jest.spyOn(ports.storage, 'getItem').mockRejectedValueOnce(new Error('read failed'));
+    await pressControl('Rules', 'tab');
     await enterText(SEARCH_LABEL, 'barnacle');
 
     await pressControl('Retry');

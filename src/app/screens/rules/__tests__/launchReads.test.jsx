@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {createSeedGame} from 'dev/seed/games';
 import {createSeedList} from 'dev/seed/lists';
 import {pressControl, renderApp} from 'dev/testing/renderApp';
@@ -22,10 +22,8 @@ async function relaunchWithRecords(records) {
     return () => [...new Set(getItem.mock.calls.flat())].filter((key) => key.startsWith('rules'));
 }
 
-test('a launch and the Rules tab read no rules but the manifest', async () => {
+test('a launch reads no rules but the manifest', async () => {
     const listReadKeys = await relaunchWithRecords([listRecord]);
-
-    await pressControl('Rules', 'tab');
 
     expect(listReadKeys()).toEqual(['rulesManifest']);
 });
@@ -37,4 +35,13 @@ test('a launch that resumes a game reads no rules but the manifest', async () =>
 
     expect(screen.getByRole('button', {name: 'End game'})).toBeOnTheScreen();
     expect(listReadKeys()).toEqual(['rulesManifest']);
+});
+
+test('the Rules tab reads every faction for the search index before a query is typed', async () => {
+    const listReadKeys = await relaunchWithRecords([]);
+
+    await pressControl('Rules', 'tab');
+
+    const factionKeys = SAMPLE_SNAPSHOT.factions.map(({id}) => expect.stringContaining(id));
+    await waitFor(() => expect(listReadKeys()).toEqual(expect.arrayContaining(factionKeys)));
 });

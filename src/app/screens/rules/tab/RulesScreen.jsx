@@ -38,10 +38,9 @@ function PendingResults({indexQuery}) {
 export function RulesScreen({onOpenPage, onOpenReference}) {
     const [query, setQuery] = useState('');
     const [grandAlliance, setGrandAlliance] = useState(null);
-    const [hasFocusedSearch, setHasFocusedSearch] = useState(false);
     const [areBookmarksOpen, setAreBookmarksOpen] = useState(false);
     const {openLink, linkSheet} = useLinkOpener(onOpenPage);
-    const indexQuery = useSearchIndex({isEnabled: hasFocusedSearch || query !== ''});
+    const indexQuery = useSearchIndex();
     const deferredQuery = useDeferredValue(query);
 
     function renderContent() {
@@ -73,7 +72,6 @@ export function RulesScreen({onOpenPage, onOpenReference}) {
                 placeholder="Search warscrolls and rules"
                 value={query}
                 onChangeText={setQuery}
-                onFocus={() => setHasFocusedSearch(true)}
                 style={styles.field}
             />
             {renderContent()}
