@@ -18,6 +18,7 @@ import {TrackerPanels} from './TrackerPanels';
 import {useTracker} from './useTracker';
 import {useTrackerPosition} from './useTrackerPosition';
 import {ViewSwitcher} from './ViewSwitcher';
+import {WakeLock} from './WakeLock';
 
 /** On a shorter display, full panels and a fixed phase selector would leave too little room for the controls. */
 const MIN_HEIGHT_FOR_FULL_LAYOUT = 740;
@@ -87,6 +88,7 @@ function GameTracker({record, onBack, onEndGame, onEditSetup, onImportList, ...a
             )}
             <ViewSwitcher viewName={viewName} onChange={setViewName} />
             <TrackerSheet tracker={tracker} />
+            <WakeLock />
             <DeferredContent>
                 <ArmyRulesPreloader game={game} />
             </DeferredContent>

@@ -1,5 +1,4 @@
-import {useCallback, useEffect, useMemo, useState} from 'react';
-import {useIsScreenFocused, useServices} from 'app/hooks';
+import {useCallback, useMemo, useState} from 'react';
 import {deriveGameState} from 'core/games';
 import {useGameDispatch} from '../useGameDispatch';
 
@@ -15,17 +14,13 @@ import {useGameDispatch} from '../useGameDispatch';
  */
 
 /**
- * Returns the state and actions of a game in progress, and keeps the display on while its screen is shown.
+ * Returns the state and actions of a game in progress.
  *
  * @param {import('core/sync/records').LocalRecord} record
  * @returns {Tracker}
  */
 export function useTracker({id, body: game}) {
-    const {wakeLock} = useServices();
-    const isScreenFocused = useIsScreenFocused();
     const [sheet, setSheet] = useState(null);
-
-    useEffect(() => (isScreenFocused ? wakeLock.acquireWakeLock() : undefined), [isScreenFocused, wakeLock]);
 
     return {
         state: useMemo(() => deriveGameState(game), [game]),
