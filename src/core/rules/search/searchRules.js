@@ -15,6 +15,9 @@ const LEGENDS_BOOST = 0.5;
 /** For a query of several words that is one whole tag, such as "strike first". */
 const TAG_PHRASE_BOOST = 8;
 
+/** A shorter query starts a keyword or weapon of too many entries, so it is matched against titles only. */
+const MIN_TAG_QUERY_LENGTH = 3;
+
 /** Edits allowed per character of a term. */
 const TYPO_TOLERANCE = 0.25;
 const NEAREST_TOLERANCE = 0.45;
@@ -28,27 +31,33 @@ function findMatches(index, terms, {grandAlliance, group}, searchOptions) {
     const normalizedQuery = terms.join(' ');
     const phraseEntryIds = terms.length > 1 ? entryIdsByNormalizedTag.get(normalizedQuery) : undefined;
 
-    // A boost of 0 excludes an entry before it is scored.
-    function getEntryBoost(id) {
+    function passesFilters({id}) {
         const entry = entries[id];
         const isOtherAlliance = grandAlliance && entry.grandAlliance && entry.grandAlliance !== grandAlliance;
-        if (isOtherAlliance || (group && entry.group !== group)) {
-            return 0;
-        }
+        return !isOtherAlliance && (!group || entry.group === group);
+    }
+
+    function getEntryBoost(id) {
         return (
-            (entry.isLegends ? LEGENDS_BOOST : 1) *
+            (entries[id].isLegends ? LEGENDS_BOOST : 1) *
             (phraseEntryIds?.has(id) ? TAG_PHRASE_BOOST : 1) *
             (normalizedTitles[id].startsWith(normalizedQuery) ? TITLE_START_BOOST : 1)
         );
     }
 
-    return engine.search(normalizedQuery, {
+    const matches = engine.search(normalizedQuery, {
         combineWith: 'AND',
         prefix: true,
+        fields: normalizedQuery.length < MIN_TAG_QUERY_LENGTH ? ['title'] : ['title', 'tags'],
         boost: {title: TITLE_BOOST},
-        boostDocument: getEntryBoost,
+        filter: passesFilters,
         ...searchOptions,
     });
+    // MiniSearch's `boostDocument` would run for every candidate of every term, rather than once per match.
+    for (const match of matches) {
+        match.score *= getEntryBoost(match.id);
+    }
+    return matches.sort((first, second) => second.score - first.score);
 }
 
 function listWordsWithSameInitial(index, term) {
