@@ -18,13 +18,13 @@ import {useListWebLink} from './useListWebLink';
 const FORMAT_OPTIONS = [
     {value: 'full', label: 'Full list'},
     {value: 'summary', label: 'Summary'},
-    {value: 'web', label: 'Web link'},
+    {value: 'webLink', label: 'Web link'},
 ];
 
 const SUBTITLES_BY_FORMAT = {
     full: 'Let your opponent scan it, or send it as text',
     summary: 'A few lines for a group chat',
-    web: 'A page that opens with no app or account',
+    webLink: 'A page that opens with no app or account',
 };
 
 const WEB_PLACEHOLDERS_BY_STATUS = {
@@ -36,7 +36,7 @@ const WEB_PLACEHOLDERS_BY_STATUS = {
     unpublished: {icon: Globe, message: 'Anyone with the link can read this list, until you revoke it.'},
 };
 
-function WebLinkActions({web: {status, webLink, publishLink}, onSignIn}) {
+function WebLinkActions({publication: {status, webLink, publishLink}, onSignIn}) {
     if (status === 'published') {
         return (
             <ShareButtons
@@ -73,7 +73,7 @@ function LoadedShareListSheet({listId, resolvedList, onSignIn, onClose}) {
         }),
         [resolvedList],
     );
-    const web = useListWebLink({listId, list, text, isEnabled: format === 'web'});
+    const publication = useListWebLink({listId, list, text, isEnabled: format === 'webLink'});
 
     const headerActionsByFormat = {
         full: (
@@ -83,8 +83,8 @@ function LoadedShareListSheet({listId, resolvedList, onSignIn, onClose}) {
                 onPress={() => copyText(appLink, 'App link copied')}
             />
         ),
-        web: web.webLink && web.status !== 'loading' && (
-            <Button label="Revoke" variant="text" onPress={() => setLinkToRevoke(web.webLink)} />
+        webLink: publication.webLink && publication.status !== 'loading' && (
+            <Button label="Revoke" variant="text" onPress={() => setLinkToRevoke(publication.webLink)} />
         ),
     };
     const footer = (
@@ -95,8 +95,8 @@ function LoadedShareListSheet({listId, resolvedList, onSignIn, onClose}) {
                 value={format}
                 onChange={setFormat}
             />
-            {format === 'web' ? (
-                <WebLinkActions web={web} onSignIn={onSignIn} />
+            {format === 'webLink' ? (
+                <WebLinkActions publication={publication} onSignIn={onSignIn} />
             ) : (
                 <ShareButtons
                     title={list.name}
@@ -133,18 +133,18 @@ function LoadedShareListSheet({listId, resolvedList, onSignIn, onClose}) {
                         ))}
                     </Card>
                 )}
-                {format === 'web' && (
+                {format === 'webLink' && (
                     <QrBanner
                         resolvedList={resolvedList}
-                        value={web.status === 'published' ? web.webLink.url : null}
-                        {...WEB_PLACEHOLDERS_BY_STATUS[web.status]}
+                        value={publication.status === 'published' ? publication.webLink.url : null}
+                        {...WEB_PLACEHOLDERS_BY_STATUS[publication.status]}
                     />
                 )}
             </BottomSheet>
             {linkToRevoke && (
                 <RevokeWebLinkSheet
                     webLink={linkToRevoke}
-                    revocation={web.revocation}
+                    revocation={publication.revocation}
                     onClose={() => setLinkToRevoke(null)}
                 />
             )}
