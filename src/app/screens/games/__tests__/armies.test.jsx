@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {buildGameWithLists, damageUnit} from 'dev/testing/companionBuilders';
 import {buildGame} from 'dev/testing/gameBuilders';
 import {pressControl, renderApp} from 'dev/testing/renderApp';
@@ -72,23 +72,10 @@ test('picked units can be reinforced and removed without premium', async () => {
     expect(screen.getByLabelText(/^Their .* left$/)).toHaveAccessibleName('Their Cinder Thralls, 40 of 40 left');
 });
 
-test('the rules of both lists are loaded before Armies opens', async () => {
-    const {rules} = await renderApp({records: [{kind: 'game', body: game}]});
-    const loadSpy = jest.spyOn(rules, 'loadFactionRules');
-
-    await pressControl('Armies', 'radio');
-
-    expect(screen.getByText('Char Riders')).toBeOnTheScreen();
-    expect(loadSpy).not.toHaveBeenCalled();
-});
-
 describe('rules that cannot be read', () => {
     async function openViewWithoutRules(viewLabel) {
-        const {rules, records} = await renderApp();
+        const {rules} = await renderApp({records: [{kind: 'game', body: game}]});
         const loadSpy = jest.spyOn(rules, 'loadFactionRules').mockRejectedValue(new Error('storage read failed'));
-        // The tracker loads the rules as it opens, so the game is saved only once reading them fails.
-        await act(() => records.activeStore.getValue().saveRecord({id: GAME_ID, kind: 'game', body: game}));
-        await pressControl(/Resume/);
         await pressControl(viewLabel, 'radio');
         return loadSpy;
     }

@@ -1,10 +1,8 @@
 import {useCallback} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {DeferredContent, RecordLoader, Screen, ScreenContent, StorageNotices} from 'app/components';
+import {RecordLoader, Screen, ScreenContent, StorageNotices} from 'app/components';
 import {ConflictNotice} from 'app/components/sync/ConflictNotice';
-import {useFactionRules} from 'app/hooks';
 import {SPACING} from 'app/theme';
-import {getSideSetup} from 'core/games';
 import {ForfeitNotice} from '../ForfeitNotice';
 import {GameReport} from '../report/GameReportScreen';
 import {ActionBar} from './ActionBar';
@@ -35,13 +33,6 @@ function ScoreView({tracker, notices, onEndGame}) {
             </ActionBar>
         </>
     );
-}
-
-/** Keeps both lists' rules loaded, so that the Phases and Armies views open without a loading state. */
-function ArmyRulesPreloader({game}) {
-    useFactionRules(getSideSetup(game, 'me').list?.factionId);
-    useFactionRules(getSideSetup(game, 'opponent').list?.factionId);
-    return null;
 }
 
 function GameTracker({record, onBack, onEndGame, onEditSetup, onImportList, ...armyCallbacks}) {
@@ -89,9 +80,6 @@ function GameTracker({record, onBack, onEndGame, onEditSetup, onImportList, ...a
             <ViewSwitcher viewName={viewName} onChange={setViewName} />
             <TrackerSheet tracker={tracker} />
             <WakeLock />
-            <DeferredContent>
-                <ArmyRulesPreloader game={game} />
-            </DeferredContent>
         </Screen>
     );
 }
