@@ -81,7 +81,9 @@ function compileBytecode(bundlePath) {
         HERMESC_PATHS_BY_HOST[process.platform],
     );
     const bytecodePath = `${bundlePath}.hbc`;
-    execFileSync(hermescPath, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath], {stdio: 'inherit'});
+    execFileSync(hermescPath, ['-O', '-w', '-output-source-map', '-emit-binary', '-out', bytecodePath, bundlePath], {
+        stdio: 'inherit',
+    });
     return bytecodePath;
 }
 
