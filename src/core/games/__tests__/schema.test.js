@@ -3,6 +3,7 @@ import Ajv from 'ajv/dist/2020';
 import mapValues from 'lodash/mapValues.js';
 import {createFakeEnvironment} from 'dev/environment.fake';
 import {createSeedGame} from 'dev/seed/games';
+import {buildGameWithLists, tickAbility} from 'dev/testing/companionBuilders';
 import {SAMPLE_SNAPSHOT} from 'dev/testing/sampleRules';
 import openApi from '../../../../server/openapi.json';
 
@@ -23,3 +24,9 @@ test.each([{}, {round: 3}, {seasonId: '2024-25'}, {seasonId: null}])(
         expect(validateGame.errors).toBeNull();
     },
 );
+
+test('a game with a used ability matches the API schema', () => {
+    validateGame(tickAbility(buildGameWithLists(), 'Rally'));
+
+    expect(validateGame.errors).toBeNull();
+});
