@@ -74,7 +74,15 @@ export default [
                     {object: 'Intl', property: 'Segmenter'},
                 ].map((restriction) => ({...restriction, message: HERMES_MESSAGE})),
             ],
-            'no-restricted-syntax': ['error', {selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE}],
+            'no-restricted-syntax': [
+                'error',
+                {selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE},
+                {
+                    selector:
+                        'JSXElement[openingElement.name.name!=/^(Text|Span)$/] > JSXExpressionContainer > Literal',
+                    message: 'React Native rejects a string outside Text, even a single space.',
+                },
+            ],
         },
     },
     restrictImports(['src/core/**'], ['app', 'infra', 'react', 'coreAlias']),

@@ -95,7 +95,6 @@ export function Roster({resolvedList, violations, editor}) {
                 </DeferredContent>
             ))}
             <DeferredContent isVisible={isVisibleBelow(regiments)}>
-                {' '}
                 {unassignedUnits.length > 0 && (
                     <UnitGroup
                         title="Not in a regiment"
