@@ -1,4 +1,4 @@
-import {expect, relaunchApp, tapControl, test} from '../support/app.js';
+import {expect, findButton, relaunchApp, tapControl, test} from '../support/app.js';
 import {API_URL} from '../support/ports.js';
 
 /** Exactly 2,000 points. The first unit of each regiment leads it, and the first leader is the general. */
@@ -7,10 +7,6 @@ const REGIMENTS = [
     ['Beacon Marshal', 'Bastion Guard', 'Beacon Spears', 'Marchland Arbalests'],
     ['Lampwright', 'Sunlens Engine'],
 ];
-
-function findButton(page, name) {
-    return page.getByRole('button', {name, exact: true});
-}
 
 /** `context.setOffline` would also block the preview's own files, which a phone has installed. */
 async function disconnectDevice(page) {

@@ -1,4 +1,4 @@
-import {expect, relaunchApp, tapControl, test} from '../support/app.js';
+import {expect, findButton, relaunchApp, tapControl, test} from '../support/app.js';
 
 async function startGame(page, modeName) {
     await tapControl(page, 'Games', 'tab');
@@ -23,10 +23,6 @@ async function typeStepperValue(page, stepperName, value) {
 async function endTurn(page, possessive) {
     await tapControl(page, `End ${possessive} turn`);
     await tapControl(page, /^End turn/);
-}
-
-function findButton(page, name) {
-    return page.getByRole('button', {name, exact: true});
 }
 
 test('acceptance check 5: undo removes the tactic and leaves the objective points', async ({page, launchApp}) => {

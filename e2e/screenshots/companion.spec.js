@@ -3,14 +3,10 @@ import {createGameWithDamage} from '../../dev/seed/companion.js';
 import {createSeedGame} from '../../dev/seed/games.js';
 import {createSeedList} from '../../dev/seed/lists.js';
 import {readSampleSnapshot} from '../../scripts/support/sampleSnapshot.js';
-import {captureScreen, findText, tapControl, test} from '../support/app.js';
+import {captureScreen, findText, scrollToText, tapControl, test} from '../support/app.js';
 
 const snapshot = readSampleSnapshot();
 const environment = {createId: randomUUID, getTimestamp: () => new Date().toISOString()};
-
-async function scrollToText(page, text) {
-    await findText(page, text).evaluate((element) => element.scrollIntoView());
-}
 
 test('the phases and armies of a season game', async ({page, launchApp}) => {
     await launchApp({records: [{kind: 'game', body: createGameWithDamage(snapshot, environment)}]});

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {createSeedGame, createSeedHistory} from '../../dev/seed/games.js';
 import {createSeedList} from '../../dev/seed/lists.js';
 import {readSampleSnapshot} from '../../scripts/support/sampleSnapshot.js';
-import {captureScreen, findText, tapControl, test} from '../support/app.js';
+import {captureScreen, findText, scrollToText, tapControl, test} from '../support/app.js';
 
 const snapshot = readSampleSnapshot();
 const environment = {createId: randomUUID, getTimestamp: () => new Date().toISOString()};
@@ -24,10 +24,6 @@ async function captureSheet(page, controlName, pictureName) {
     await tapControl(page, controlName);
     await captureScreen(page, pictureName);
     await tapControl(page, 'Close');
-}
-
-async function scrollToText(page, text) {
-    await findText(page, text).evaluate((element) => element.scrollIntoView());
 }
 
 test('empty history, first set-up and a past game', async ({page, launchApp}) => {

@@ -130,6 +130,28 @@ export function findText(page, text) {
 }
 
 /**
+ * Locates the button with this exact accessible name.
+ *
+ * @param {import('@playwright/test').Page} page
+ * @param {string | RegExp} name
+ * @returns {import('@playwright/test').Locator}
+ */
+export function findButton(page, name) {
+    return page.getByRole('button', {name, exact: true});
+}
+
+/**
+ * Scrolls the current screen to `text`.
+ *
+ * @param {import('@playwright/test').Page} page
+ * @param {string | RegExp} text
+ * @returns {Promise<void>}
+ */
+export async function scrollToText(page, text) {
+    await findText(page, text).evaluate((element) => element.scrollIntoView());
+}
+
+/**
  * Saves `build/screenshots/<project>/<name>.png`, and checks the screen's controls and text.
  *
  * @param {import('@playwright/test').Page} page
